@@ -1,0 +1,3 @@
+export * from './numbers.js';
+export * from './protocol.js';
+export * from './schemas.js';

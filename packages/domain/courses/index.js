@@ -1,0 +1,3 @@
+export * from './holes.js';
+export * from './schemas.js';
+export * from './scorecardCourse.js';

@@ -1,0 +1,62 @@
+import { sumBy } from '../common/index.js';
+import { hasStrokeIndexes } from './holes.js';
+
+/** The tee set of a course whose tees have no known names. */
+export const DEFAULT_TEE_SET = { name: 'Standard', courseRating: null, slopeRating: null };
+
+/** Returns a course hole that has a par but no geometry. */
+export function buildUnmappedHole({ number, par, strokeIndex }) {
+  return {
+    number,
+    par,
+    strokeIndex,
+    teePoints: [],
+    line: [],
+    greenFront: null,
+    greenCenter: null,
+    greenBack: null,
+    videoUrl: null,
+  };
+}
+
+/**
+ * Returns `course` with its gaps filled from a player's `scorecardHoles`: all holes when it has
+ * none, or the stroke indexes when any is missing. Complete imported data is never overridden.
+ */
+export function applyScorecard(course, scorecardHoles) {
+  if (course.holes.length === 0) {
+    const holes = scorecardHoles.map(buildUnmappedHole).sort((a, b) => a.number - b.number);
+    return { ...course, holes, holeCount: holes.length, par: sumBy(holes, (hole) => hole.par) };
+  }
+  if (hasStrokeIndexes(course.holes)) {
+    return course;
+  }
+
+  const strokeIndexes = new Map(scorecardHoles.map((hole) => [hole.number, hole.strokeIndex]));
+  const holes = course.holes.map((hole) => ({
+    ...hole,
+    strokeIndex: strokeIndexes.get(hole.number) ?? hole.strokeIndex,
+  }));
+  return { ...course, holes };
+}
+
+/** Returns the scorecard-only course that a player adds. */
+export function buildScorecardCourse({ id, name, lat, lng, holes }) {
+  const course = {
+    id,
+    name,
+    town: null,
+    lat,
+    lng,
+    timeZone: null,
+    hasMap: false,
+    hasVideo: false,
+    hasCheckin: false,
+    attribution: null,
+    teeSets: [DEFAULT_TEE_SET],
+    holes: [],
+    outlines: [],
+    terrain: null,
+  };
+  return applyScorecard(course, holes);
+}

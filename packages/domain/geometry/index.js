@@ -1,0 +1,3 @@
+export * from './distance.js';
+export * from './projection.js';
+export * from './units.js';

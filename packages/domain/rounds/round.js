@@ -1,0 +1,42 @@
+import { buildCard } from './card.js';
+
+/** Returns the guest of `round` with `guestId`, or the round itself for its owner (null). */
+export function findPlayer(round, guestId) {
+  return guestId === null ? round : round.guests.find((guest) => guest.id === guestId);
+}
+
+/** Returns whether the scores of `scoringFormat` depend on handicaps and stroke indexes. */
+export function usesHandicap(scoringFormat) {
+  return scoringFormat !== 'stroke';
+}
+
+/** Returns whether a hole may be picked up. Stroke-play and net events require holing out. */
+export function allowsPickUp(round) {
+  return round.eventId === null || round.scoringFormat === 'stableford';
+}
+
+/** Returns the status after `requestedStatus` is applied. 'finished' is final. */
+export function resolveRoundStatus(currentStatus, requestedStatus) {
+  return currentStatus === 'finished' || requestedStatus === 'active'
+    ? currentStatus
+    : requestedStatus;
+}
+
+/** Returns the fields of `round` that a list of rounds shows. */
+export function summarizeRound(round) {
+  const { id, courseId, courseName, eventId, holeCount, status, startedAt } = round;
+  const { playedHoleCount, strokes, toPar, putts } = buildCard(round).totals;
+  return {
+    id,
+    courseId,
+    courseName,
+    eventId,
+    holeCount,
+    status,
+    startedAt,
+    playedHoleCount,
+    strokes,
+    toPar,
+    putts,
+  };
+}
