@@ -1,0 +1,90 @@
+import { applyScorecard, hasStrokeIndexes } from '@pipit/domain/courses';
+import { NotFoundError } from '../lib/errors.js';
+
+/** The columns of a course in a list. */
+export const COURSE_SUMMARY_COLUMNS = `
+  courses.id, name, town, lat, lng, courses.hole_count AS "holeCount", par,
+  has_map AS "hasMap", has_video AS "hasVideo", has_checkin AS "hasCheckin"`;
+
+/** True for a row of `courses` that the user whose ID is `$1` may see. */
+export const IS_COURSE_VISIBLE_SQL = `(
+  NOT courses.is_user_added
+  OR courses.author_id = $1
+  OR courses.id IN (
+    SELECT course_id FROM rounds WHERE user_id = $1
+    UNION ALL
+    SELECT course_id FROM events JOIN event_members ON event_id = events.id WHERE user_id = $1
+  )
+)`;
+
+const HOLE_JSON_SQL = `json_build_object(
+  'number', number, 'par', course_holes.par, 'strokeIndex', stroke_index,
+  'teePoints', tee_points, 'line', line,
+  'greenFront', green_front, 'greenCenter', green_center, 'greenBack', green_back,
+  'videoUrl', CASE WHEN video_path IS NOT NULL
+    THEN format('/courses/%s/holes/%s/video', course_id, number) END
+)`;
+
+function throwCourseNotFound(courseId) {
+  throw new NotFoundError('COURSE_NOT_FOUND', `courseId ${courseId} was not found`);
+}
+
+/** Returns the holes that the user supplied for the course, or else those of their latest event on it. */
+async function findScorecardHoles(database, userId, courseId) {
+  const { holes } = await database.queryRow(
+    `SELECT coalesce(
+       (SELECT holes::jsonb FROM player_scorecards WHERE user_id = $1 AND course_id = $2),
+       (SELECT holes FROM events JOIN event_members ON event_id = events.id
+        WHERE user_id = $1 AND course_id = $2
+        ORDER BY hole_count DESC, created_at DESC LIMIT 1)
+     ) AS holes`,
+    [userId, courseId],
+  );
+  return holes;
+}
+
+/** Returns a course with its tee sets and holes, without the large outlines and terrain. */
+export async function getCourseCard({ database }, userId, courseId) {
+  const course =
+    (await database.queryRow(
+      `SELECT ${COURSE_SUMMARY_COLUMNS}, time_zone AS "timeZone", attribution, tee_sets AS "teeSets",
+              (SELECT coalesce(json_agg(${HOLE_JSON_SQL} ORDER BY number), '[]')
+               FROM course_holes WHERE course_id = courses.id) AS holes
+       FROM courses
+       WHERE id = $2 AND ${IS_COURSE_VISIBLE_SQL}`,
+      [userId, courseId],
+    )) ?? throwCourseNotFound(courseId);
+  if (hasStrokeIndexes(course.holes)) {
+    return course;
+  }
+
+  const scorecardHoles = await findScorecardHoles(database, userId, courseId);
+  return scorecardHoles ? applyScorecard(course, scorecardHoles) : course;
+}
+
+/** Returns everything that a phone stores to play the course offline. */
+export async function getCourse({ database }, userId, courseId) {
+  const course = await getCourseCard({ database }, userId, courseId);
+  const geometry = await database.queryRow('SELECT outlines, terrain FROM courses WHERE id = $1', [
+    courseId,
+  ]);
+  return { ...course, ...geometry };
+}
+
+/** Returns `{ hole, outlines }` of the first hole with the highest par, for a list thumbnail. */
+export async function getCourseThumbnail({ database }, userId, courseId) {
+  const { hole, outlines } =
+    (await database.queryRow(
+      `SELECT outlines,
+              (SELECT ${HOLE_JSON_SQL} FROM course_holes WHERE course_id = courses.id
+               ORDER BY course_holes.par DESC, number LIMIT 1) AS hole
+       FROM courses
+       WHERE id = $2 AND has_map AND ${IS_COURSE_VISIBLE_SQL}`,
+      [userId, courseId],
+    )) ?? throwCourseNotFound(courseId);
+
+  return {
+    hole,
+    outlines: outlines.filter((outline) => outline.holeNumbers.includes(hole.number)),
+  };
+}

@@ -1,0 +1,50 @@
+CREATE TABLE events (
+  id text PRIMARY KEY,
+  name text NOT NULL,
+  date date NOT NULL,
+  course_id text NOT NULL REFERENCES courses,
+  organizer_id text REFERENCES users ON DELETE SET NULL,
+  status text NOT NULL DEFAULT 'open',
+  hole_count smallint NOT NULL,
+  holes jsonb NOT NULL,
+  scoring_format text NOT NULL DEFAULT 'stroke',
+  allowance_percent smallint NOT NULL DEFAULT 100,
+  requires_competition_mode boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  CONSTRAINT events_status_valid CHECK (status IN ('open', 'closed')),
+  CONSTRAINT events_hole_count_valid CHECK (hole_count IN (9, 18)),
+  CONSTRAINT events_scoring_format_valid CHECK (scoring_format IN ('stroke', 'net', 'stableford')),
+  CONSTRAINT events_allowance_percent_range CHECK (allowance_percent BETWEEN 0 AND 100)
+);
+
+CREATE INDEX events_course_id_index ON events (course_id);
+CREATE INDEX events_organizer_id_index ON events (organizer_id);
+
+COMMENT ON COLUMN events.holes IS '[{ number, par, strokeIndex }], fixed when the event is created';
+
+CREATE TABLE event_members (
+  event_id text NOT NULL REFERENCES events ON DELETE CASCADE,
+  user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
+  role text NOT NULL,
+  joined_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+  PRIMARY KEY (event_id, user_id),
+  CONSTRAINT event_members_role_valid CHECK (role IN ('player', 'gallery'))
+);
+
+CREATE INDEX event_members_user_id_index ON event_members (user_id);
+
+CREATE TABLE event_entries (
+  event_id text NOT NULL REFERENCES events ON DELETE CASCADE,
+  user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
+  round_id text REFERENCES rounds ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+  revision integer NOT NULL DEFAULT 1,
+  PRIMARY KEY (event_id, user_id),
+  CONSTRAINT event_entries_round_id_unique UNIQUE (round_id)
+);
+
+COMMENT ON TABLE event_entries IS 'The one counting round of each player';
+COMMENT ON COLUMN event_entries.round_id IS 'Null after a scored round is deleted, which withdraws the player';
+COMMENT ON COLUMN event_entries.revision IS 'Incremented by every write to the round or its scores';
+
+ALTER TABLE rounds ADD FOREIGN KEY (event_id) REFERENCES events ON DELETE SET NULL;
+CREATE INDEX rounds_event_id_index ON rounds (event_id) WHERE event_id IS NOT NULL;
