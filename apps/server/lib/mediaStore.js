@@ -2,6 +2,9 @@ import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { enqueueJob, MEDIA_DELETION_QUEUE } from './jobQueue.js';
 
+/** Holds files that are still being written. Being on the media volume makes their rename atomic. */
+export const TEMPORARY_MEDIA_PATH = 'temporary';
+
 /** Returns the media path of the directory that holds every file of one user. */
 export function getUserMediaPath(userId) {
   return `users/${userId}`;
