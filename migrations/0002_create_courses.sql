@@ -14,6 +14,9 @@ CREATE TABLE courses (
   outlines json NOT NULL DEFAULT '[]',
   terrain json,
   attribution text,
+  osm_id text,
+  name_key text,
+  corrections json,
   is_user_added boolean NOT NULL DEFAULT false,
   author_id text REFERENCES users ON DELETE SET NULL,
   updated_at timestamptz NOT NULL DEFAULT now(),
@@ -24,10 +27,15 @@ CREATE TABLE courses (
 );
 
 CREATE INDEX courses_author_id_index ON courses (author_id) WHERE author_id IS NOT NULL;
+CREATE INDEX courses_name_key_index ON courses USING hash (name_key);
 
 COMMENT ON COLUMN courses.hole_count IS 'Null for a catalog entry, which has no holes';
 COMMENT ON COLUMN courses.tee_sets IS '[{ name, courseRating, slopeRating }], rated over hole_count holes';
 COMMENT ON COLUMN courses.outlines IS '[{ type, holeNumbers, rings }]; a ring is a list of [lng, lat]';
+COMMENT ON COLUMN courses.terrain IS '{ south, west, latStep, lngStep, rowCount, columnCount, elevationsDm }';
+COMMENT ON COLUMN courses.osm_id IS 'Number of the facility''s OpenStreetMap element, which its courses share';
+COMMENT ON COLUMN courses.name_key IS 'Distinctive words of an imported name, by which a scorecard file finds the course';
+COMMENT ON COLUMN courses.corrections IS '{ holes, teeSets } from scorecard files, applied again after each map import';
 COMMENT ON COLUMN courses.is_user_added IS 'Visible only to its author and to users who play or follow a round on it';
 
 CREATE TABLE course_holes (
@@ -49,6 +57,15 @@ CREATE TABLE course_holes (
 
 COMMENT ON COLUMN course_holes.line IS '[{ lat, lng }] from the back tee to the green';
 COMMENT ON COLUMN course_holes.video_path IS 'Flyover file, relative to MEDIA_DIRECTORY';
+
+CREATE TABLE incomplete_courses (
+  source_key text PRIMARY KEY,
+  summary json NOT NULL,
+  draft json NOT NULL
+);
+
+COMMENT ON TABLE incomplete_courses IS 'Imported courses that are hidden from players until a scorecard file supplies their missing pars';
+COMMENT ON COLUMN incomplete_courses.summary IS 'The draft without its lines and outlines, for matching';
 
 CREATE TABLE player_scorecards (
   course_id text NOT NULL REFERENCES courses ON DELETE CASCADE,

@@ -1,0 +1,64 @@
+import { calculateDistanceM } from '@pipit/domain/geometry';
+import { buildDraft } from './drafts.js';
+import { MAX_MATCH_DISTANCE_M } from './matching.js';
+import { buildNameKey, containsName, normalizeName } from './names.js';
+
+const MAX_LISTED_COURSE_COUNT = 5;
+
+const NAME_RULES = [
+  (course, name) => normalizeName(course.name) === normalizeName(name),
+  (course, name) => buildNameKey(course.name) === buildNameKey(name),
+  (course, name) => course.holes.length > 0 && containsName(course.name, name),
+];
+
+function isAtLocation(course, scorecard) {
+  if (scorecard.lat !== null) {
+    return calculateDistanceM(course, scorecard) <= MAX_MATCH_DISTANCE_M;
+  }
+  return (
+    !scorecard.town || !course.town || normalizeName(course.town) === normalizeName(scorecard.town)
+  );
+}
+
+/** Returns those of `courses` that `scorecard` names best. It can name a course by its ID. */
+export function findScorecardCourses(scorecard, courses) {
+  const identifiedCourse = courses.find((course) => course.id === scorecard.name);
+  if (identifiedCourse) {
+    return [identifiedCourse];
+  }
+
+  const localCourses = courses.filter((course) => isAtLocation(course, scorecard));
+  const listMatches = (isMatch) => localCourses.filter((course) => isMatch(course, scorecard.name));
+  return (
+    NAME_RULES.values()
+      .map(listMatches)
+      .find((matches) => matches.length > 0) ?? []
+  );
+}
+
+/** Returns why `scorecard` cannot correct the `courses` that it names, or null when it can. */
+export function describeScorecardMismatch(scorecard, courses) {
+  if (courses.length > 1) {
+    const descriptions = courses
+      .slice(0, MAX_LISTED_COURSE_COUNT)
+      .map(({ id, name, town }) => [name, town, id && `ID ${id}`].filter(Boolean).join(', '));
+    return `the scorecard fits ${courses.length} courses (${descriptions.join('; ')}); give the full name, a town or the ID`;
+  }
+
+  const [{ name, holes }] = courses;
+  const extraHole = scorecard.corrections.holes.find((hole) => hole.number > holes.length);
+  return holes.length > 0 && extraHole
+    ? `the scorecard has hole ${extraHole.number}, but ${name} has ${holes.length} holes`
+    : null;
+}
+
+/** Returns the draft of the new course that `scorecard` describes, or a report if it has no position. */
+export function convertScorecardToDraft(scorecard) {
+  return scorecard.lat === null
+    ? {
+        name: scorecard.name,
+        reason:
+          'no course has this name; correct it, or add latitude and longitude columns to create the course',
+      }
+    : buildDraft(scorecard);
+}
