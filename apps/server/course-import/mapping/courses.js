@@ -11,6 +11,8 @@ import { findLayouts } from './layouts.js';
 import { buildOutlines } from './outlines.js';
 import { listNamedTeePoints, listTeeSetNames } from './tees.js';
 
+const MAX_NEIGHBOR_GAP_M = 500;
+
 /** Returns `holes` without geometry. A stroke index that several holes claim is unknown for each. */
 function buildCardHoles(holes) {
   const holesByStrokeIndex = Map.groupBy(holes, (hole) => hole.strokeIndex);
@@ -55,12 +57,23 @@ export function buildFacilityDraft({ name, town, osmId, bounds }, fields) {
       };
 }
 
-function buildFacilityResults(facility, indexes) {
-  if (facility.holes.length === 0 && facility.isClipped) {
+/** The export of one facility also catches the boundaries of its neighbors, without their holes. */
+function isSingleFacilityExport(facilities) {
+  const [facility, otherFacility] = facilities.filter(({ holes }) => holes.length > 0);
+  return (
+    Boolean(facility) &&
+    !otherFacility &&
+    createSpatialIndex(facilities).searchBounds(facility.bounds, MAX_NEIGHBOR_GAP_M).length ===
+      facilities.length
+  );
+}
+
+function buildFacilityResults(facility, indexes, isSingleExport) {
+  if (facility.holes.length === 0 && (facility.isClipped || isSingleExport)) {
     return [
       {
         name: facility.name,
-        reason: 'incomplete: the file has only part of its boundary and no holes',
+        reason: 'incomplete: it lies at the edge of the export, which has none of its holes',
       },
     ];
   }
@@ -93,7 +106,7 @@ export function buildMappedCourses(features, defaultName) {
     holeIndex: createSpatialIndex(holes),
     namedTeeIndex: createSpatialIndex(namedTees),
   };
-  const groupedFacilities = groupHolesByFacility(holes, mappedFacilities);
+  const groupedFacilities = groupHolesByFacility(holes, indexes.holeIndex, mappedFacilities);
   const facilities =
     groupedFacilities.length > 0
       ? groupedFacilities
@@ -102,9 +115,10 @@ export function buildMappedCourses(features, defaultName) {
     .filter((facility) => !facility.name)
     .sort((a, b) => b.holes.length - a.holes.length);
 
+  const isSingleExport = isSingleFacilityExport(facilities);
   return facilities
     .map((facility) =>
       facility === unnamedFacility ? { ...facility, name: defaultName } : facility,
     )
-    .flatMap((facility) => buildFacilityResults(facility, indexes));
+    .flatMap((facility) => buildFacilityResults(facility, indexes, isSingleExport));
 }

@@ -91,6 +91,32 @@ function findEnclosingFacility(hole, facilityIndex) {
 }
 
 /**
+ * Returns the facility of `hole`. A boundary drawn too wide can enclose a neighbor's hole, which
+ * then repeats a number there and fills a gap in the neighbor's routing.
+ */
+function findRoutedFacility(hole, holeIndex, enclosingFacilities, enclosedHoles) {
+  const facility = enclosingFacilities.get(hole);
+  const countSameNumber = (other) =>
+    enclosedHoles.get(other).filter(({ number }) => number === hole.number).length;
+  // A first or tenth tee is near the last green of every course that shares its clubhouse.
+  if (!facility || countSameNumber(facility) === 1 || hole.number % 9 === 1) {
+    return facility;
+  }
+
+  const [tee] = hole.line;
+  const previousHoles = holeIndex
+    .searchPoint(tee, MAX_GAP_M)
+    .filter(({ number }) => number === hole.number - 1);
+  const previousHole = findNearest(
+    previousHoles,
+    ({ line }) => calculateDistanceM(line.at(-1), tee),
+    MAX_GAP_M,
+  );
+  const neighbor = enclosingFacilities.get(previousHole);
+  return neighbor && countSameNumber(neighbor) === 0 ? neighbor : facility;
+}
+
+/**
  * Returns the facility of adjacent `holes` that no boundary encloses: a neighbor that lacks their
  * numbers, or else a new unnamed facility.
  */
@@ -119,12 +145,19 @@ function findAdjacentFacility(holes, facilityIndex, holesByFacility) {
 }
 
 /** Returns each named facility with its `holes`, and an unnamed one for each other group of holes. */
-export function groupHolesByFacility(holes, mappedFacilities) {
+export function groupHolesByFacility(holes, holeIndex, mappedFacilities) {
   const namedFacilities = mappedFacilities.filter((facility) => facility.name);
   const facilities = findClusters(namedFacilities, isSameFacility).map(mergeFacilities);
   const facilityIndex = createSpatialIndex(facilities);
 
-  const holesByFacility = Map.groupBy(holes, (hole) => findEnclosingFacility(hole, facilityIndex));
+  const enclosingFacilities = new Map(
+    holes.map((hole) => [hole, findEnclosingFacility(hole, facilityIndex)]),
+  );
+  const enclosedHoles = Map.groupBy(holes, (hole) => enclosingFacilities.get(hole));
+  const holesByFacility = Map.groupBy(holes, (hole) =>
+    findRoutedFacility(hole, holeIndex, enclosingFacilities, enclosedHoles),
+  );
+
   const unenclosedHoles = holesByFacility.get(null) ?? [];
   holesByFacility.delete(null);
   for (const cluster of findClusters(unenclosedHoles)) {

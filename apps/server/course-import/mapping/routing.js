@@ -95,6 +95,7 @@ function extendRoutes(previousRoutes, holes) {
 
   const ambiguousIndexes = indexPairs
     .filter((pair) => pair.some((index) => nextHoles[index]))
+    .filter((pair) => pair.some((index) => previousRoutes[index]))
     .filter((pair) => calculateSwapCostM(pair) < MIN_WALK_DIFFERENCE_M)
     .flat();
   return routes.map((route, index) => {
