@@ -16,7 +16,6 @@ export const HERON_LAKES = {
     hillWidthM: 260,
     ramp: { holeNumber: 2, lengthM: 200, gradient: 1 / 14 },
   },
-  bunkerScale: 1,
   holes: [
     [5, 7, '60,40 110,300 210,500', 'L235 L265 R385 G4 G9'],
     [4, 3, '260,540 630,580', 'R225 L260 G5 G8'],
@@ -29,8 +28,8 @@ export const HERON_LAKES = {
     [4, 9, '510,60 270,20 130,10', 'L220 L250 G4 G8'],
     [4, 10, '-40,50 -20,290 10,410', 'R230 G8 G2'],
     [4, 4, '30,480 -170,610 -300,610', 'L220 R260 G5 G9'],
-    [5, 8, '-360,620 -565,470 -695,286', 'R235 R265 L390 G4 G8'],
-    [3, 16, '-700,225 -545,195', 'G3 G5'],
+    [5, 8, '-360,620 -565,470 -695,286', 'R235 R265 R390 G4 G8'],
+    [3, 16, '-700,225 -545,195', 'G8 G11'],
     [4, 2, '-480,190 -340,370 -270,490', 'R235 G4 G11'],
     [4, 12, '-190,490 -130,260 -170,130', 'R215 L250 G7 G3'],
     [3, 18, '-225,175 -370,130', 'G1 G4 G9'],
@@ -42,9 +41,9 @@ export const HERON_LAKES = {
     { center: '-505,375', bearingDeg: 42, widthM: 135, lengthM: 290 },
     { center: '752,-78', bearingDeg: 30, widthM: 48, lengthM: 105 },
     { center: '-165,-108', bearingDeg: 82, widthM: 62, lengthM: 190 },
-    { center: '-612,240', bearingDeg: 100, widthM: 38, lengthM: 84 },
+    { center: '-606,170', bearingDeg: 100, widthM: 42, lengthM: 78 },
   ],
-  creeks: ['590,215 655,198 720,230 787,256 880,240 1010,290', '-560,310 -590,285 -605,245'],
+  creeks: ['545,-330 570,-150 585,-20 608,90 606,175 655,198 720,230 787,256 880,240 1010,290'],
 };
 
 export const GORSE_POINT = {
@@ -57,7 +56,7 @@ export const GORSE_POINT = {
     { name: 'Red', courseRating: 67.5, slopeRating: 119 },
   ],
   terrain: { baseM: 8, reliefM: 5, hillWidthM: 110 },
-  bunkerScale: 0.5,
+  hasPotBunkers: true,
   holes: [
     [4, 11, '50,0 280,-20 400,0', 'R215 L240 G5 G8'],
     [4, 3, '450,-20 690,-40 820,10', 'L220 L240 R265 G4'],
@@ -90,7 +89,6 @@ export const LARCH_HILL = {
     { name: 'White', courseRating: 33.9, slopeRating: 116 },
     { name: 'Red', courseRating: 32.8, slopeRating: 111 },
   ],
-  bunkerScale: 0.8,
   holes: [
     [4, 5, '30,40 60,250 120,340', 'R200 G8'],
     [3, 9, '170,370 300,400', 'G4 G8'],

@@ -2,7 +2,7 @@ import { createRange, sumBy } from '@pipit/domain/common';
 import { calculatePathLengthM, offsetPoint } from '@pipit/domain/geometry';
 import { locateAlongLine, sampleLine } from '@pipit/server/course-import/geometry.js';
 import { buildAreaFeature, buildLineFeature, buildShapeFeature } from './geojson.js';
-import { buildBlob, buildRoundedBox, createWave, smoothPath } from './shapes.js';
+import { bendIntoKidney, buildBlob, buildRoundedBox, createWave, smoothPath } from './shapes.js';
 
 const SIDE_SIGNS = { L: -1, R: 1 };
 const FAIRWAY_HALF_WIDTH_M = 19;
@@ -70,29 +70,31 @@ function buildFairway({ chance }, { curve, fairwayBunkers }, [startM, endM]) {
   return buildAreaFeature({ golf: 'fairway' }, [...rightEdge, ...leftEdge.reverse()]);
 }
 
-function buildBunkers({ chance, bunkerScale }, { curve, green, fairwayBunkers, clockHours }) {
-  const buildBunker = (location, widthM, lengthM) =>
-    buildShapeFeature(
+function buildBunkers({ chance, hasPotBunkers }, { curve, green, fairwayBunkers, clockHours }) {
+  function buildBunker(location, widthM, typicalLengthM, side) {
+    const lengthM = hasPotBunkers
+      ? widthM
+      : typicalLengthM * chance.floating({ min: 0.8, max: 1.15 });
+    const vertices = buildBlob(chance, { widthM, lengthM, roughness: 0.15 });
+    return buildShapeFeature(
       { golf: 'bunker' },
       location,
-      buildBlob(chance, {
-        widthM,
-        lengthM: lengthM * bunkerScale * chance.floating({ min: 0.85, max: 1.15 }),
-        roughness: 0.42 * bunkerScale,
-      }),
+      hasPotBunkers ? vertices : bendIntoKidney(vertices, lengthM, side),
     );
+  }
 
   return [
     ...fairwayBunkers.map(({ side, distanceM }) =>
-      buildBunker(locateBeside(curve, distanceM, side * 21), 11, 24),
+      buildBunker(locateBeside(curve, distanceM, side * 21), 10, 25, side),
     ),
     ...clockHours.map((hour) => {
       const bearingDeg = green.bearingDeg + hour * DEGREES_PER_CLOCK_HOUR;
-      const distanceM = 20 + 4 * Math.abs(Math.cos((Math.PI * hour) / 6));
+      const distanceM = 21 + 4 * Math.abs(Math.cos((Math.PI * hour) / 6));
       return buildBunker(
         { point: offsetPoint(green.point, bearingDeg, distanceM), bearingDeg: bearingDeg + 90 },
         8,
-        17,
+        19,
+        SIDE_SIGNS.R,
       );
     }),
   ];

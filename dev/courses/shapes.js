@@ -12,12 +12,20 @@ export function createWave(chance, frequencies) {
 /** Returns the `{ x, y }` vertices of an ellipse whose radius varies by the fraction `roughness`. */
 export function buildBlob(chance, { widthM, lengthM, roughness }) {
   const vertexCount = lengthM > 60 ? 96 : 36;
-  const getVariation = createWave(chance, lengthM > 60 ? [2, 3, 4, 7] : [2, 3, 3, 5]);
+  const getVariation = createWave(chance, lengthM > 150 ? [2, 3, 5] : [2, 3]);
 
   return createRange(0, vertexCount - 1).map((index) => {
     const angle = (FULL_TURN * index) / vertexCount;
     const radius = (1 + roughness * getVariation(angle)) / 2;
     return { x: widthM * radius * Math.cos(angle), y: lengthM * radius * Math.sin(angle) };
+  });
+}
+
+/** Returns the `vertices` of a blob of `lengthM`, narrowed at the waist and curved to one side. */
+export function bendIntoKidney(vertices, lengthM, side) {
+  return vertices.map(({ x, y }) => {
+    const position = (2 * y) / lengthM;
+    return { x: x * (0.75 + 0.8 * position ** 2) + side * 0.13 * lengthM * position ** 2, y };
   });
 }
 
