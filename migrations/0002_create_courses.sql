@@ -15,7 +15,7 @@ CREATE TABLE courses (
   terrain json,
   attribution text,
   osm_id text,
-  name_key text,
+  name_keys text[],
   corrections json,
   is_user_added boolean NOT NULL DEFAULT false,
   author_id text REFERENCES users ON DELETE SET NULL,
@@ -27,14 +27,14 @@ CREATE TABLE courses (
 );
 
 CREATE INDEX courses_author_id_index ON courses (author_id) WHERE author_id IS NOT NULL;
-CREATE INDEX courses_name_key_index ON courses USING hash (name_key);
+CREATE INDEX courses_name_keys_index ON courses USING gin (name_keys);
 
 COMMENT ON COLUMN courses.hole_count IS 'Null for a catalog entry, which has no holes';
 COMMENT ON COLUMN courses.tee_sets IS '[{ name, courseRating, slopeRating }], rated over hole_count holes';
 COMMENT ON COLUMN courses.outlines IS '[{ type, holeNumbers, rings }]; a ring is a list of [lng, lat]';
 COMMENT ON COLUMN courses.terrain IS '{ south, west, latStep, lngStep, rowCount, columnCount, elevationsDm }';
 COMMENT ON COLUMN courses.osm_id IS 'Number of the facility''s OpenStreetMap element, which its courses share';
-COMMENT ON COLUMN courses.name_key IS 'Distinctive words of an imported name, by which a scorecard file finds the course';
+COMMENT ON COLUMN courses.name_keys IS 'Normalized forms of an imported name, by which a scorecard file finds the course';
 COMMENT ON COLUMN courses.corrections IS '{ holes, teeSets } from scorecard files, applied again after each map import';
 COMMENT ON COLUMN courses.is_user_added IS 'Visible only to its author and to users who play or follow a round on it';
 

@@ -37,9 +37,9 @@ export const HERON_LAKES = {
     [5, 14, '-560,-170 -320,-70 -80,-40', 'L240 R275 L400 G8 G11'],
   ],
   lakes: [
-    { center: '395,175', bearingDeg: 100, widthM: 135, lengthM: 240 },
+    { center: '382,170', bearingDeg: 100, widthM: 135, lengthM: 240 },
     { center: '-505,375', bearingDeg: 42, widthM: 135, lengthM: 290 },
-    { center: '752,-78', bearingDeg: 30, widthM: 48, lengthM: 105 },
+    { center: '759,-81', bearingDeg: 30, widthM: 48, lengthM: 105 },
     { center: '-165,-108', bearingDeg: 82, widthM: 62, lengthM: 190 },
     { center: '-606,170', bearingDeg: 100, widthM: 42, lengthM: 78 },
   ],

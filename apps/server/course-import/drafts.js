@@ -80,7 +80,7 @@ export function convertDraftToCourse(draft) {
     par: sumBy(holes, (hole) => hole.par) || null,
     hasMap,
     hasVideo: false,
-    hasCheckin: false,
+    hasCheckin: draft.hasCheckin ?? false,
     timeZone: findTimeZone(lat, lng),
     attribution,
     teeSets,

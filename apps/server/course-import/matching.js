@@ -1,6 +1,6 @@
 import { calculateDistanceM } from '@pipit/domain/geometry';
 import { calculateBounds, createSpatialIndex } from './bounds.js';
-import { buildNameKey, containsName, normalizeName } from './names.js';
+import { buildNameKey, containsName, LAYOUT_SEPARATOR, normalizeName } from './names.js';
 
 export const MAX_MATCH_DISTANCE_M = 3000;
 
@@ -10,7 +10,6 @@ const MAX_ON_SITE_DISTANCE_M = 400;
 
 const hasSameName = (a, b) => a.name === b.name || normalizeName(a.name) === normalizeName(b.name);
 const hasSameNameKey = (a, b) => buildNameKey(a.name) === buildNameKey(b.name);
-const hasNestedName = (a, b) => containsName(a.name, b.name) || containsName(b.name, a.name);
 const hasSameOsmId = (a, b) => a.osmId !== null && a.osmId === b.osmId;
 const hasOtherOsmId = (a, b) => a.osmId !== null && b.osmId !== null && a.osmId !== b.osmId;
 const hasSamePars = (a, b) =>
@@ -22,6 +21,17 @@ function hasSimilarName(a, b) {
     !hasOtherOsmId(a, b) &&
     hasSameNameKey(a, b)
   );
+}
+
+/** A layout that is known only by its hole numbers is compared by the name of its facility. */
+function hasNestedName(...courses) {
+  const [first, second] = courses.map(({ name }) =>
+    name
+      .split(LAYOUT_SEPARATOR)
+      .filter((part, index) => index === 0 || /\p{L}/u.test(part))
+      .join(' '),
+  );
+  return containsName(first, second) || containsName(second, first);
 }
 
 /** Two pairs of a facility's nines share exactly half of their greens, which is not a match. */

@@ -1,3 +1,8 @@
+import { createRange } from '@pipit/domain/common';
+
+/** Joins the name of a facility and the name of one of its layouts. */
+export const LAYOUT_SEPARATOR = ' – ';
+
 /** Words that sources add to or omit from the name of one course. */
 const GENERIC_WORDS = new Set(
   'the and at de of golf club golfclub course country links resort gc cc gcc'.split(' '),
@@ -29,12 +34,19 @@ export function buildNameKey(name) {
   return selectDistinctiveWords(name).join('');
 }
 
+/** Returns the distinct keys of `name`, of its facility and of its layout. */
+export function listNameKeys(name) {
+  return [...new Set([name, ...name.split(LAYOUT_SEPARATOR)].map(buildNameKey))];
+}
+
 /** Returns whether `name` has every distinctive word of `partialName`, however they are spaced. */
 export function containsName(name, partialName) {
   const words = selectDistinctiveWords(name);
   const partialWords = selectDistinctiveWords(partialName);
+  const phrases = words.flatMap((_, start) =>
+    createRange(start + 1, words.length).map((end) => words.slice(start, end).join('')),
+  );
   return (
-    partialWords.every((word) => words.includes(word)) ||
-    words.some((_, index) => words.slice(0, index + 1).join('') === partialWords.join(''))
+    partialWords.every((word) => phrases.includes(word)) || phrases.includes(partialWords.join(''))
   );
 }

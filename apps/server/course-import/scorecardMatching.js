@@ -1,14 +1,14 @@
 import { calculateDistanceM } from '@pipit/domain/geometry';
 import { buildDraft } from './drafts.js';
 import { MAX_MATCH_DISTANCE_M } from './matching.js';
-import { buildNameKey, containsName, normalizeName } from './names.js';
+import { buildNameKey, LAYOUT_SEPARATOR, listNameKeys, normalizeName } from './names.js';
 
 const MAX_LISTED_COURSE_COUNT = 5;
 
 const NAME_RULES = [
   (course, name) => normalizeName(course.name) === normalizeName(name),
-  (course, name) => buildNameKey(course.name) === buildNameKey(name),
-  (course, name) => course.holes.length > 0 && containsName(course.name, name),
+  (course, name) => normalizeName(course.name.split(LAYOUT_SEPARATOR)[0]) === normalizeName(name),
+  (course, name) => listNameKeys(course.name).includes(buildNameKey(name)),
 ];
 
 function isAtLocation(course, scorecard) {

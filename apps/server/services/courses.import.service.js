@@ -22,7 +22,7 @@ import {
 } from './courses.importStore.service.js';
 import { getCourse } from './courses.read.service.js';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 /** Operators pass course IDs to commands, where a leading hyphen would read as an option. */
 const createCourseId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 16);
@@ -32,15 +32,18 @@ const createCourseId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 16
  * any. `status` is added, updated, kept (the stored course has more detail), incomplete or skipped.
  */
 function resolveOutcome(sourceDraft, storedCourse) {
+  const isCatalogEntry = sourceDraft.holes.length === 0;
+  const storedAttribution = isCatalogEntry ? storedCourse?.attribution : null;
   const draft = applyCorrections({
     ...sourceDraft,
     id: storedCourse?.id ?? createCourseId(),
     town: sourceDraft.town ?? storedCourse?.town ?? null,
     osmId: sourceDraft.osmId ?? storedCourse?.osmId ?? null,
+    attribution: sourceDraft.attribution ?? storedAttribution ?? null,
+    hasCheckin: storedCourse?.hasCheckin ?? false,
     corrections: mergeCorrections(storedCourse?.corrections, sourceDraft.corrections),
   });
 
-  const isCatalogEntry = sourceDraft.holes.length === 0;
   if (isCatalogEntry && storedCourse?.holes.length > 0) {
     return { status: 'kept', draft: { ...sourceDraft, id: draft.id } };
   }
@@ -175,6 +178,6 @@ export function importCourses({ database }, plan, reportProgress) {
 
 /** Returns one of the `importedCourses` of `importCourses` in the shape of `GET /courses/:id`. */
 export async function getImportedCourse(dependencies, { status, draft }) {
-  const isNewCatalogEntry = status === 'added' && draft.holes.length === 0;
-  return isNewCatalogEntry ? convertDraftToCourse(draft) : getCourse(dependencies, null, draft.id);
+  const isCatalogEntry = status !== 'kept' && draft.holes.length === 0;
+  return isCatalogEntry ? convertDraftToCourse(draft) : getCourse(dependencies, null, draft.id);
 }

@@ -1,11 +1,12 @@
 import { calculateBounds, expandBounds } from '../course-import/bounds.js';
 import { convertDraftToCourse } from '../course-import/drafts.js';
 import { MAX_MATCH_DISTANCE_M } from '../course-import/matching.js';
-import { buildNameKey } from '../course-import/names.js';
+import { buildNameKey, listNameKeys } from '../course-import/names.js';
 
 /** Selects what the matching rules read of each imported course. */
 const SELECT_IMPORTED_COURSES_SQL = `
-  SELECT id, name, town, lat, lng, osm_id AS "osmId", has_map AS "hasMap", corrections,
+  SELECT id, name, town, lat, lng, osm_id AS "osmId", attribution, corrections,
+         has_map AS "hasMap", has_checkin AS "hasCheckin",
          CASE WHEN hole_count IS NULL THEN '[]' ELSE (
            SELECT json_agg(
              json_build_object('par', course_holes.par, 'greenCenter', green_center) ORDER BY number
@@ -23,10 +24,10 @@ export function listCoursesAround({ database }, drafts) {
 }
 
 export function listCoursesNamed({ database }, nameOrId) {
-  return database.queryRows(`${SELECT_IMPORTED_COURSES_SQL} AND (id = $1 OR name_key = $2)`, [
-    nameOrId,
-    buildNameKey(nameOrId),
-  ]);
+  return database.queryRows(
+    `${SELECT_IMPORTED_COURSES_SQL} AND (id = $1 OR name_keys @> ARRAY[$2])`,
+    [nameOrId, buildNameKey(nameOrId)],
+  );
 }
 
 /** Inserts or updates complete `drafts` by `id`. Terrain, videos and check-in stay as they are. */
@@ -35,22 +36,22 @@ export async function saveCourses({ database }, drafts) {
     ...convertDraftToCourse(draft),
     holes: undefined,
     osmId: draft.osmId,
-    nameKey: buildNameKey(draft.name),
+    nameKeys: listNameKeys(draft.name),
     corrections: draft.corrections,
   }));
   await database.queryRows(
     `INSERT INTO courses (id, name, town, lat, lng, time_zone, hole_count, par, has_map, tee_sets,
-                          outlines, attribution, osm_id, name_key, corrections)
+                          outlines, attribution, osm_id, name_keys, corrections)
      SELECT * FROM json_to_recordset($1) AS course (
        id text, name text, town text, lat float8, lng float8, "timeZone" text, "holeCount" int,
        par int, "hasMap" boolean, "teeSets" json, outlines json, attribution text, "osmId" text,
-       "nameKey" text, corrections json
+       "nameKeys" text[], corrections json
      )
      ON CONFLICT (id) DO UPDATE SET
        name = excluded.name, town = excluded.town, lat = excluded.lat, lng = excluded.lng,
        time_zone = excluded.time_zone, hole_count = excluded.hole_count, par = excluded.par,
        has_map = excluded.has_map, tee_sets = excluded.tee_sets, outlines = excluded.outlines,
-       attribution = excluded.attribution, osm_id = excluded.osm_id, name_key = excluded.name_key,
+       attribution = excluded.attribution, osm_id = excluded.osm_id, name_keys = excluded.name_keys,
        corrections = excluded.corrections, updated_at = now()`,
     [JSON.stringify(courses)],
   );

@@ -3,15 +3,17 @@ import { calculateBounds, createSpatialIndex, getBoundsCenter } from '../bounds.
 import { buildDraft } from '../drafts.js';
 import { roundPoint } from '../geometry.js';
 import { assignTeeSets } from '../teeSets.js';
-import { groupHolesByFacility } from './facilities.js';
+import { groupHolesByFacility, isInsideFacility } from './facilities.js';
 import { classifyFeatures } from './features.js';
 import { locateGreenPoints } from './greens.js';
 import { buildHoles } from './holes.js';
 import { findLayouts } from './layouts.js';
 import { buildOutlines } from './outlines.js';
+import { parseHoleTags } from './tags.js';
 import { listNamedTeePoints, listTeeSetNames } from './tees.js';
 
 const MAX_NEIGHBOR_GAP_M = 500;
+const UNNUMBERED_HOLES_MESSAGE = 'no golf=hole line has a hole number in its ref or name';
 
 /** Returns `holes` without geometry. A stroke index that several holes claim is unknown for each. */
 function buildCardHoles(holes) {
@@ -68,6 +70,12 @@ function isSingleFacilityExport(facilities) {
   );
 }
 
+function hasUnnumberedLines(facility, { unnumberedLineIndex }) {
+  return unnumberedLineIndex
+    .searchBounds(facility.bounds)
+    .some(({ line }) => isInsideFacility(line[0], facility));
+}
+
 function buildFacilityResults(facility, indexes, isSingleExport) {
   if (facility.holes.length === 0 && (facility.isClipped || isSingleExport)) {
     return [
@@ -75,6 +83,12 @@ function buildFacilityResults(facility, indexes, isSingleExport) {
         name: facility.name,
         reason: 'incomplete: it lies at the edge of the export, which has none of its holes',
       },
+    ];
+  }
+  if (facility.holes.length === 0 && facility.name && hasUnnumberedLines(facility, indexes)) {
+    return [
+      buildFacilityDraft(facility),
+      { name: facility.name, reason: UNNUMBERED_HOLES_MESSAGE },
     ];
   }
   if (facility.holes.length === 0 || !facility.name) {
@@ -98,13 +112,17 @@ export function buildMappedCourses(features, defaultName) {
   const areaIndex = createSpatialIndex(areas);
   const holes = buildHoles(holeLines, areaIndex);
   if (holeLines.length > 0 && holes.length === 0 && mappedFacilities.length === 0) {
-    throw new Error('no golf=hole line has a hole number in its ref or name');
+    throw new Error(UNNUMBERED_HOLES_MESSAGE);
   }
 
   const indexes = {
     areaIndex,
     holeIndex: createSpatialIndex(holes),
     namedTeeIndex: createSpatialIndex(namedTees),
+    unnumberedLineIndex: createSpatialIndex(
+      holeLines.filter(({ tags }) => parseHoleTags(tags).length === 0),
+      ({ line }) => calculateBounds(line),
+    ),
   };
   const groupedFacilities = groupHolesByFacility(holes, indexes.holeIndex, mappedFacilities);
   const facilities =

@@ -14,7 +14,7 @@ const UNNAMED_FACILITY = {
   polygons: [],
 };
 
-function isInsideFacility(point, facility) {
+export function isInsideFacility(point, facility) {
   return facility.polygons.some((rings) => isInsideRings(point, rings.slice(0, 1)));
 }
 

@@ -1,11 +1,8 @@
 import { createRange, hasUniqueValues } from '@pipit/domain/common';
 import { hasStrokeIndexes } from '@pipit/domain/courses';
 import { formatHoleNumbers } from '../drafts.js';
-import { containsName } from '../names.js';
+import { containsName, LAYOUT_SEPARATOR } from '../names.js';
 import { findRoutes, isShortCourse } from './routing.js';
-
-const NINE = 9;
-const EIGHTEEN = 18;
 
 /** Returns the layout name that more than half of `holes` have, or null. */
 function findLayoutName(holes) {
@@ -16,7 +13,7 @@ function findLayoutName(holes) {
 /** Returns the ranges of hole numbers that are each a course or a nine of a route with `holes`. */
 function listNumberRanges(holes, minHoleCount) {
   const lastNumber = Math.max(holes.at(-1).number, minHoleCount);
-  if (lastNumber <= NINE) {
+  if (lastNumber <= 9) {
     return [[1, 9]];
   }
   // A hole 19 or 20 with none after it is a spare hole.
@@ -62,16 +59,17 @@ function splitRoute({ holes: routeHoles, ambiguousNumber }, minHoleCount) {
 /** Gives a distinct label to each of a facility's `layouts`. Its only unlabelled 18 needs none. */
 function labelLayouts(layouts) {
   const describeLayout = ({ label, holes }) =>
-    label ??
-    (holes.length === EIGHTEEN || layouts.length === 1 ? null : `${holes.length}-hole course`);
+    label ?? (holes.length === 18 || layouts.length === 1 ? null : `${holes.length}-hole course`);
 
   return layouts.map((layout) => {
     const label = describeLayout(layout);
-    const namesakes = layouts.filter((other) => describeLayout(other) === label);
+    const duplicates = layouts.filter((other) => describeLayout(other) === label);
     return {
       ...layout,
       label:
-        namesakes.length > 1 ? `${layout.label ?? 'Course'} ${layouts.indexOf(layout) + 1}` : label,
+        duplicates.length > 1
+          ? `${layout.label ?? 'Course'} ${layouts.indexOf(layout) + 1}`
+          : label,
     };
   });
 }
@@ -95,7 +93,7 @@ function joinNines(nines) {
 /** Replaces two or more full-length nines among `layouts` with one layout for each pair of them. */
 function pairNines(layouts) {
   const nines = layouts
-    .filter(({ holes, reason }) => !reason && holes.length === NINE && !isShortCourse(holes))
+    .filter(({ holes, reason }) => !reason && holes.length === 9 && !isShortCourse(holes))
     .sort((a, b) => a.holes[0].number - b.holes[0].number || a.label.localeCompare(b.label, 'en'));
   if (nines.length < 2) {
     return layouts;
@@ -115,7 +113,7 @@ function buildCourseName(facilityName, label, isOnlyLayout) {
   if (!label || (isOnlyLayout && containsName(facilityName, label))) {
     return facilityName;
   }
-  return label.startsWith(facilityName) ? label : `${facilityName} – ${label}`;
+  return label.startsWith(facilityName) ? label : facilityName + LAYOUT_SEPARATOR + label;
 }
 
 /**
@@ -125,8 +123,7 @@ function buildCourseName(facilityName, label, isOnlyLayout) {
 export function findLayouts(facility) {
   const routes = findRoutes(facility.holes);
   // An export that holds only the front nine of a declared 18 must not pass as a nine-hole course.
-  const minHoleCount =
-    routes.length === 1 && facility.declaredHoleCount >= EIGHTEEN ? EIGHTEEN : NINE;
+  const minHoleCount = routes.length === 1 && facility.declaredHoleCount === 18 ? 18 : 9;
   const layouts = pairNines(
     labelLayouts(routes.flatMap((route) => splitRoute(route, minHoleCount))),
   );

@@ -11,6 +11,7 @@ const LAYOUT_NAME_WEIGHT_M = 5000;
 const NUMBER_GAP_WEIGHT_M = 500;
 const CHARACTER_WEIGHT_M = 200;
 
+const MIN_AFFIX_HOLE_COUNT = 5;
 const MAX_SHORT_HOLE_LENGTH_M = 230;
 const MAX_ALTERNATE_TEE_GAP_M = 120;
 const MAX_ALTERNATE_GREEN_GAP_M = 45;
@@ -109,11 +110,15 @@ function extendRoutes(previousRoutes, holes) {
   });
 }
 
-/** A name that only one hole has is that hole's own name, and says nothing about its layout. */
-function removeHoleNames(holes) {
-  const holesByName = Map.groupBy(holes, (hole) => hole.layoutName);
+/** Affixes name layouts only when several recur: "North 3" and "South 3", but not "Hål 3" alone. */
+function inferLayoutNames(holes) {
+  const affixes = [...Map.groupBy(holes, (hole) => hole.numberAffix)]
+    .filter(([affix, group]) => affix && group.length >= MIN_AFFIX_HOLE_COUNT)
+    .map(([affix]) => affix);
   return holes.map((hole) =>
-    holesByName.get(hole.layoutName).length > 1 ? hole : { ...hole, layoutName: null },
+    affixes.length > 1 && affixes.includes(hole.numberAffix)
+      ? { ...hole, layoutName: hole.layoutName ?? hole.numberAffix }
+      : hole,
   );
 }
 
@@ -123,7 +128,7 @@ function removeHoleNames(holes) {
  * `ambiguousNumber` is the first number at which that fails, or null.
  */
 export function findRoutes(facilityHoles) {
-  const holes = removeAlternateLines(removeHoleNames(facilityHoles));
+  const holes = removeAlternateLines(inferLayoutNames(facilityHoles));
   if (hasUniqueValues(holes, (hole) => hole.number)) {
     return [{ holes, ambiguousNumber: null }];
   }

@@ -36,7 +36,7 @@ function parseHoleReference(text) {
     numbers: splitValues(numbers)
       .map(Number)
       .filter((number) => number >= 1 && number <= MAX_HOLE_NUMBER),
-    layoutName: `${prefix} ${suffix}`.replaceAll(HOLE_WORD_PATTERN, ' ').trim() || null,
+    affix: `${prefix} ${suffix}`.replaceAll(HOLE_WORD_PATTERN, ' ').trim() || null,
   };
 }
 
@@ -50,17 +50,13 @@ function parseHoleValues(text, holeCount) {
 }
 
 /**
- * Returns `{ number, par, strokeIndex, layoutName }` for each number of a hole line. `layoutName`
- * names the course or nine within a facility.
+ * Returns a hole for each number of a hole line. Its `layoutName` names the course or nine within
+ * a facility, and its `numberAffix` is the text beside the number, as in "North 3".
  */
 export function parseHoleTags(tags) {
   const fromRef = parseHoleReference(readText(tags, 'ref'));
   const fromName = parseHoleReference(readText(tags, 'name'));
   const { numbers } = fromRef.numbers.length > 0 ? fromRef : fromName;
-  const layoutName =
-    readText(tags, 'golf:course:name', 'course:name', 'course') ??
-    fromRef.layoutName ??
-    fromName.layoutName;
   const pars = parseHoleValues(readText(tags, 'par', 'golf:par', 'par:men'), numbers.length);
   const strokeIndexes = parseHoleValues(
     readText(tags, 'handicap', 'handicap:men'),
@@ -73,7 +69,8 @@ export function parseHoleTags(tags) {
     number,
     par: PARS.includes(pars[index]) ? pars[index] : null,
     strokeIndex: strokeIndexes[index] ?? null,
-    layoutName,
+    layoutName: readText(tags, 'golf:course:name', 'course:name', 'course'),
+    numberAffix: fromRef.affix ?? fromName.affix,
   }));
 }
 
