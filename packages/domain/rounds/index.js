@@ -1,4 +1,5 @@
 export * from './card.js';
+export * from './edits.js';
 export * from './handicap.js';
 export * from './holes.js';
 export * from './round.js';

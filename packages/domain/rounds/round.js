@@ -1,4 +1,33 @@
 import { buildCard } from './card.js';
+import { calculateTeeRating } from './handicap.js';
+import { buildRoundHoles } from './holes.js';
+import { newRoundSchema } from './schemas.js';
+
+/**
+ * Returns a round at its start, with its own copy of the pars, stroke indexes and tee rating.
+ * `setup` has `id` and the fields of `newRoundSchema`; its `holes` default to those of `course`.
+ */
+export function buildNewRound(course, setup) {
+  const holes = buildRoundHoles(setup.holes ?? course.holes, setup);
+  const teeRating = calculateTeeRating(course, setup.teeSet, holes);
+  const fields = newRoundSchema.parse({
+    handicap: null,
+    ...setup,
+    courseId: course.id,
+    holes,
+    teeRating,
+  });
+
+  return {
+    ...fields,
+    id: setup.id,
+    courseName: course.name,
+    status: 'active',
+    finishedAt: null,
+    scores: [],
+    guests: fields.guests.map((guest) => ({ ...guest, scores: [] })),
+  };
+}
 
 /** Returns the guest of `round` with `guestId`, or the round itself for its owner (null). */
 export function findPlayer(round, guestId) {

@@ -1,0 +1,5 @@
+export * from './distances.js';
+export * from './gps.js';
+export * from './hazards.js';
+export { densifyPath } from './lineOfPlay.js';
+export * from './target.js';
