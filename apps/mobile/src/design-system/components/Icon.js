@@ -1,0 +1,14 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import PropTypes from 'prop-types';
+import { colorPropType, useTheme } from '../theming.js';
+
+export function Icon({ name, size = 22, color = 'text' }) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}
+
+Icon.propTypes = {
+  name: PropTypes.string.isRequired,
+  size: PropTypes.number,
+  color: colorPropType,
+};

@@ -1,0 +1,92 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, stylePropType, useTheme } from '../theming.js';
+import { SPACING } from '../tokens.js';
+import { useRefreshControl } from '../useRefreshControl.js';
+import { Row } from './Layout.js';
+
+const useStyles = createStyleHook(({ colors, borderWidth }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  hero: { backgroundColor: colors.hero },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: borderWidth,
+  },
+}));
+
+/**
+ * The frame of a screen: a fixed `header`, the content, and a `footer` of buttons, all clear of the
+ * safe areas and the keyboard. Pass `isScrollable={false}` when the content is its own list.
+ */
+export function Screen({
+  header,
+  footer,
+  hasHeroHeader = false,
+  isScrollable = true,
+  contentStyle,
+  onRefresh,
+  children,
+}) {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const contentInset = footer ? 0 : bottomInset;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && (
+        <StatusBar barStyle={isDark || hasHeroHeader ? 'light-content' : 'dark-content'} />
+      )}
+      <View style={[hasHeroHeader && styles.hero, { paddingTop: insets.top }]}>{header}</View>
+      {isScrollable ? (
+        <ScrollView
+          contentContainerStyle={[
+            styles.content,
+            {
+              paddingTop: hasHeroHeader ? SPACING.lg : SPACING.xs,
+              paddingBottom: contentInset + SPACING.lg,
+            },
+            contentStyle,
+          ]}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, { paddingBottom: contentInset }, contentStyle]}>{children}</View>
+      )}
+      {footer && (
+        <Row
+          gap="sm"
+          align="stretch"
+          style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}
+        >
+          {footer}
+        </Row>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+Screen.propTypes = {
+  header: PropTypes.node,
+  footer: PropTypes.node,
+  hasHeroHeader: PropTypes.bool,
+  isScrollable: PropTypes.bool,
+  contentStyle: stylePropType,
+  onRefresh: PropTypes.func,
+  children: PropTypes.node,
+};
