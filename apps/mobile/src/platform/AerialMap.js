@@ -1,0 +1,45 @@
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@pipit/domain/geometry';
+import PropTypes from 'prop-types';
+import { StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+
+/** At zoom 0, Google's map is this many points wide. */
+const WORLD_WIDTH = 256;
+
+function calculateZoom({ center, metersPerPoint }) {
+  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(center.lat * RADIANS_PER_DEGREE);
+  return Math.log2(parallelLengthM / (WORLD_WIDTH * metersPerPoint));
+}
+
+/** Google's aerial image for `camera`. It takes no gestures, so the overlay always lines up. */
+export function AerialMap({ camera, onLoaded }) {
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType="satellite"
+      camera={{
+        center: { latitude: camera.center.lat, longitude: camera.center.lng },
+        heading: camera.headingDeg,
+        pitch: 0,
+        zoom: calculateZoom(camera),
+      }}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      scrollEnabled={false}
+      zoomEnabled={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      onMapLoaded={onLoaded}
+    />
+  );
+}
+
+AerialMap.propTypes = {
+  camera: PropTypes.shape({
+    center: PropTypes.shape({ lat: PropTypes.number, lng: PropTypes.number }),
+    headingDeg: PropTypes.number,
+    metersPerPoint: PropTypes.number,
+  }).isRequired,
+  onLoaded: PropTypes.func.isRequired,
+};

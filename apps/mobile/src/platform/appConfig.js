@@ -1,0 +1,1 @@
+export const appConfig = { apiUrl: 'http://localhost:3000' };

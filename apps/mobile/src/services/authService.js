@@ -1,0 +1,73 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { createApiClient } from './apiClient.js';
+import { openSession } from './session.js';
+
+export const CREDENTIALS_SECRET_NAME = 'app.pipit.credentials';
+
+/**
+ * Returns the service that opens and closes sessions. `store` holds `isRestored`, `session` (null
+ * when signed out) and `endReason`, which says why the last session ended.
+ */
+export function createAuthService(platformAdapters) {
+  const { appConfig, secureStorage } = platformAdapters;
+  const store = createStore(() => ({ isRestored: false, session: null, endReason: null }));
+  const publicApi = createApiClient({ apiUrl: appConfig.apiUrl });
+  const mutex = new Mutex();
+
+  /** Ends the session. Its stored rounds and outbox stay, unless `reason` is 'accountDeleted'. */
+  function endSession(reason) {
+    return mutex.runExclusive(async () => {
+      const { session } = store.getState();
+      if (!session) {
+        return;
+      }
+      if (reason !== 'appClosed') {
+        await secureStorage.deleteSecret(CREDENTIALS_SECRET_NAME);
+      }
+      store.setState({ session: null, endReason: reason });
+      await session.closeSession(reason);
+    });
+  }
+
+  async function startSession(credentials) {
+    // A late 401 for an earlier token must not end the current session.
+    const onSessionExpired = () =>
+      store.getState().session?.token === credentials.token && endSession('expired');
+    const session = await openSession({ credentials, platformAdapters, onSessionExpired });
+    store.setState({ session, endReason: null });
+  }
+
+  function restoreSession() {
+    return mutex.runExclusive(async () => {
+      const secret = await secureStorage.readSecret(CREDENTIALS_SECRET_NAME);
+      if (secret) {
+        await startSession(JSON.parse(secret));
+      }
+      store.setState({ isRestored: true });
+    });
+  }
+
+  /** Posts `body` to the sign-in or registration endpoint at `url`, and opens the session. */
+  function signIn(url, body) {
+    return mutex.runExclusive(async () => {
+      if (store.getState().session) {
+        return;
+      }
+      const credentials = await publicApi.post(url, body);
+      await secureStorage.writeSecret(CREDENTIALS_SECRET_NAME, JSON.stringify(credentials));
+      await startSession(credentials);
+    });
+  }
+
+  function signOut() {
+    // Offline, the token is erased from the phone all the same, and expires unused on the server.
+    store
+      .getState()
+      .session.api.delete('/auth/session')
+      .catch(() => {});
+    return endSession('signedOut');
+  }
+
+  return { store, publicApi, restoreSession, signIn, signOut, endSession };
+}

@@ -1,0 +1,79 @@
+import { findPlayer, mergeScore, summarizeRound } from '@pipit/domain/rounds';
+import { shallow } from 'zustand/vanilla/shallow';
+
+/** Returns whether `localRound`, already merged with `serverRound`, holds anything that it lacks. */
+function isAheadOfServer(localRound, serverRound) {
+  const listVersions = (round, guestId) =>
+    findPlayer(round, guestId).scores.map((score) => score.updatedAt);
+  const guestIds = [null, ...serverRound.guests.map((guest) => guest.id)];
+
+  return (
+    localRound.status !== serverRound.status ||
+    guestIds.some(
+      (guestId) => !shallow(listVersions(localRound, guestId), listVersions(serverRound, guestId)),
+    )
+  );
+}
+
+/** Applies the server's answers to the stored rounds, and returns the functions that download rounds. */
+export function createRoundSync({ api, outbox, roundStore }) {
+  const getLocalRound = (roundId) => roundStore.store.getState().roundsById[roundId];
+  const onDeleted = (entry) => roundStore.removeRound(entry.groupId);
+  const onAcknowledged = (entry, serverRound) => roundStore.mergeServerRound(serverRound);
+
+  outbox.registerOperation('createRound', {
+    onAcknowledged,
+    onDeleted,
+    onReferenceRefused: (entry, field) =>
+      roundStore.updateRound(entry.groupId, (round) => ({ ...round, [field]: null })),
+  });
+  outbox.registerOperation('endRound', { onAcknowledged, onDeleted });
+  outbox.registerOperation('saveScore', {
+    onAcknowledged: (entry, score) =>
+      roundStore.updateRound(entry.groupId, (round) => mergeScore(round, entry.guestId, score)),
+    onDeleted,
+  });
+
+  /**
+   * Merges the server's copy of a round into the store. If the server has lost anything that it
+   * had acknowledged, as after a restore from backup, the phone's copy is uploaded again.
+   */
+  async function downloadRound(roundId) {
+    const syncedRound = outbox.hasGroupEntries(roundId) ? undefined : getLocalRound(roundId);
+    try {
+      const serverRound = await api.get(`/rounds/${roundId}`);
+      const isUnedited = syncedRound !== undefined && syncedRound === getLocalRound(roundId);
+      await roundStore.mergeServerRound(serverRound);
+      if (isUnedited && isAheadOfServer(getLocalRound(roundId), serverRound)) {
+        await roundStore.uploadRound(roundId);
+      }
+    } catch (error) {
+      if (error.code === 'ROUND_DELETED') {
+        await roundStore.removeRound(roundId);
+      } else if (error.code === 'ROUND_NOT_FOUND' && syncedRound) {
+        await roundStore.uploadRound(roundId);
+      }
+      throw error;
+    }
+  }
+
+  /** Downloads each round on which the phone and `firstPage` of the server's history disagree. */
+  async function reconcileRounds(firstPage) {
+    const summariesById = new Map(firstPage.items.map((summary) => [summary.id, summary]));
+    const earliestStart = firstPage.nextCursor ? firstPage.items.at(-1).startedAt : '';
+    const localRounds = Object.values(roundStore.store.getState().roundsById).filter(
+      (round) => round.startedAt > earliestStart || round.status === 'active',
+    );
+    const isInAgreement = (roundId) =>
+      getLocalRound(roundId) &&
+      shallow(summarizeRound(getLocalRound(roundId)), summariesById.get(roundId));
+
+    const roundIds = new Set([...summariesById.keys(), ...localRounds.map((round) => round.id)]);
+    const staleRoundIds = [...roundIds].filter(
+      (roundId) => !outbox.hasGroupEntries(roundId) && !isInAgreement(roundId),
+    );
+    await Promise.allSettled(staleRoundIds.map(downloadRound));
+  }
+
+  return { downloadRound, reconcileRounds };
+}

@@ -1,0 +1,41 @@
+// Metro does not remove unused exports, so each date-fns function is imported from its own module.
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Converts a Date, milliseconds, an instant or a YYYY-MM-DD date (local midnight) to a Date. */
+export function convertToDate(value) {
+  return typeof value === 'string' ? parseISO(value) : new Date(value);
+}
+
+/** Formats `value` in the phone's time zone with a date-fns `pattern`. */
+export function formatDate(value, pattern) {
+  return format(convertToDate(value), pattern);
+}
+
+/** Returns the API's form of a local date: "2027-06-05". */
+export function formatIsoDate(value) {
+  return formatDate(value, 'yyyy-MM-dd');
+}
+
+/** Returns "Sat, June 5", or "June 5, 2026" for another year. */
+export function formatDay(value) {
+  return formatDate(value, isThisYear(convertToDate(value)) ? 'EEE, MMMM d' : 'MMMM d, yyyy');
+}
+
+/** Returns the time on the phone's 12-hour or 24-hour clock, in `timeZone` if it is given. */
+export function formatTime(value, timeZone) {
+  return convertToDate(value).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+  });
+}
+
+/** Returns the time of `value`, preceded by its date unless that is today. */
+export function formatTimestamp(value) {
+  return isToday(convertToDate(value))
+    ? formatTime(value)
+    : `${formatDate(value, 'MMM d')}, ${formatTime(value)}`;
+}
