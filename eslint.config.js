@@ -68,6 +68,8 @@ export default [
     files: REACT_FILES,
     languageOptions: { globals: { ...globals.browser, __DEV__: 'readonly' } },
     rules: {
+      // The rule is for HTML headings, and mistakes every Text for one.
+      'jsx-a11y/heading-has-content': 'off',
       'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
       'react/jsx-props-no-spreading': 'off',
       'react/react-in-jsx-scope': 'off',

@@ -1,0 +1,23 @@
+/* eslint-disable global-require -- jest.mock factories load their modules lazily */
+import { notifyManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+// The first render in a file compiles the app, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+// The default zero timeout would deliver query updates after `act` has returned.
+notifyManager.setScheduler((callback) => Promise.resolve().then(callback));
+
+// Libraries that screens use directly. Device libraries come in through `platformAdapters` instead.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('@react-native-vector-icons/ionicons/static', () => ({ Ionicons: 'Ionicons' }));
+jest.mock('react-native-video', () => 'Video');
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'file:///capture.jpg'),
+  releaseCapture: jest.fn(),
+}));
+jest.mock('@sayem314/react-native-keep-awake', () => 'KeepAwake');

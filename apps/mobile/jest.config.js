@@ -1,0 +1,20 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@[^/]+/react-native',
+  'fast-check',
+  'jsbarcode',
+  'nanoid',
+  'pure-rand',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  testTimeout: 120_000,
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  clearMocks: true,
+};

@@ -1,0 +1,3 @@
+export function NextBookingSection() {
+  return null;
+}

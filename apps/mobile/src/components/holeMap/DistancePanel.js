@@ -1,0 +1,122 @@
+import { calculateGreenDistances, measureHazardsAhead } from '@pipit/domain/caddie';
+import { convertDistance } from '@pipit/domain/geometry';
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { Badge, Column, Figure, Row, Text } from '../../design-system/index.js';
+import { useCaddie } from '../../hooks/holeMap/useCaddie.js';
+import { formatDistance } from '../../utils/format.js';
+import { holeLayoutPropType } from '../propTypes.js';
+import { ElevationChange } from './ElevationChange.js';
+import { useMapStyles } from './mapStyles.js';
+
+const HAZARD_LABELS = { bunker: 'Bunker', water: 'Water' };
+
+function PanelLabel(props) {
+  return (
+    <Text variant="supporting" color="onHeroSecondary" maxFontSizeMultiplier={1.3} {...props} />
+  );
+}
+
+function EdgeDistance({ label, distanceM, units }) {
+  return (
+    <Row
+      gap="sm"
+      justify="space-between"
+      accessible
+      aria-label={`${label} ${formatDistance(distanceM, units)}`}
+    >
+      <PanelLabel>{label}</PanelLabel>
+      <Figure size={28} color="onHero">
+        {convertDistance(distanceM, units)}
+      </Figure>
+    </Row>
+  );
+}
+
+EdgeDistance.propTypes = {
+  label: PropTypes.string.isRequired,
+  distanceM: PropTypes.number.isRequired,
+  units: PropTypes.string.isRequired,
+};
+
+/** Distances to the green, and below them the reach and carry of the hazards ahead. */
+export function DistancePanel({ layout, maxHazardCount }) {
+  const styles = useMapStyles();
+  const { origin, isFromTee, isDimmed, units, adviseShot } = useCaddie(layout);
+  const { frontM, centerM, backM } = calculateGreenDistances(layout.hole, origin);
+  const { adjustedDistanceM, elevDiffM, club } = adviseShot(layout.hole.greenCenter);
+  const hazards = measureHazardsAhead(layout.hazards, layout.lineOfPlay, origin).slice(
+    0,
+    maxHazardCount,
+  );
+
+  return (
+    <Column gap="sm">
+      <View style={styles.panel}>
+        <View testID="green-distances" style={isDimmed && styles.dimmed}>
+          {isFromTee && (
+            <Text variant="label" color="accent">
+              From the tee
+            </Text>
+          )}
+          <EdgeDistance label="Back" distanceM={backM} units={units} />
+          <View accessible aria-label={`Center ${formatDistance(centerM, units)}`}>
+            <Figure size={68} color="onHero">
+              {convertDistance(centerM, units)}
+            </Figure>
+            <PanelLabel>{`Center · ${units}`}</PanelLabel>
+          </View>
+          <EdgeDistance label="Front" distanceM={frontM} units={units} />
+          <View style={styles.divider} />
+          {adjustedDistanceM === null ? (
+            <Text variant="caption" color="onHeroSecondary">
+              {layout.isCompetitionMode ? 'Competition mode' : 'No elevation data'}
+            </Text>
+          ) : (
+            <>
+              <PanelLabel>Plays like</PanelLabel>
+              <Row gap="sm" justify="space-between">
+                <Figure
+                  size={32}
+                  color="accent"
+                  aria-label={`Plays like ${formatDistance(adjustedDistanceM, units)}`}
+                >
+                  {convertDistance(adjustedDistanceM, units)}
+                </Figure>
+                <ElevationChange elevDiffM={elevDiffM} units={units} color="onHero" />
+              </Row>
+            </>
+          )}
+          {club && (
+            <Row accessible aria-label={`Suggested club ${club.label}`} style={{ marginTop: 4 }}>
+              <Badge tone="hero" icon="golf" label={club.label} />
+            </Row>
+          )}
+        </View>
+      </View>
+      {hazards.length > 0 && (
+        <Column gap="xs" style={styles.panel}>
+          {hazards.map(({ type, side, reachM, carryM }) => (
+            <View
+              key={`${type}:${side}:${carryM}`}
+              accessible
+              aria-label={`${HAZARD_LABELS[type]} ${side}, reach ${formatDistance(reachM, units)}, carry ${formatDistance(carryM, units)}`}
+              style={isDimmed && styles.dimmed}
+            >
+              <PanelLabel>{`${HAZARD_LABELS[type]} ${side}`}</PanelLabel>
+              <Figure
+                size={22}
+                color="onHero"
+              >{`${convertDistance(reachM, units)} – ${convertDistance(carryM, units)}`}</Figure>
+            </View>
+          ))}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+DistancePanel.propTypes = {
+  layout: holeLayoutPropType.isRequired,
+  maxHazardCount: PropTypes.number.isRequired,
+};

@@ -1,0 +1,106 @@
+import { calculateDistanceM } from '@pipit/domain/geometry';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { BRAND_COLORS } from '../../design-system/index.js';
+import { useCaddie } from '../../hooks/holeMap/useCaddie.js';
+import { useTarget } from '../../hooks/holeMap/useTarget.js';
+import { createScreenProjection } from '../../utils/mapCamera.js';
+import { buildLinePath } from '../../utils/svgPaths.js';
+import { cameraPropType, holeLayoutPropType } from '../propTypes.js';
+import { DistanceTag } from './DistanceTag.js';
+
+const PLAYER_COLOR = '#2F7BF5';
+const MIN_TAG_SPACING = 62;
+const { white, orange, navy } = BRAND_COLORS;
+
+const styles = StyleSheet.create({
+  marks: { position: 'absolute', pointerEvents: 'none' },
+  dimmed: { opacity: 0.6 },
+});
+
+function findMidpoint(a, b) {
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+}
+
+/** The player dot, the draggable target, and the lines and distances between them and the green. */
+export function TargetOverlay({ layout, camera }) {
+  const caddie = useCaddie(layout);
+  const { target, gesture } = useTarget(layout, camera, caddie);
+  const { greenCenter } = layout.hole;
+  const [originXy, targetXy, greenXy] = [caddie.origin, target, greenCenter].map(
+    createScreenProjection(camera).projectPoint,
+  );
+  const approachAnchor = findMidpoint(targetXy, greenXy);
+  const shotAnchor = findMidpoint(originXy, targetXy);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="target-overlay"
+        collapsable={false}
+        style={{ width: camera.width, height: camera.height }}
+      >
+        <View style={[styles.marks, caddie.isDimmed && styles.dimmed]}>
+          <Svg width={camera.width} height={camera.height} aria-hidden>
+            <Path d={buildLinePath([originXy, targetXy])} stroke={white} strokeWidth={2.5} />
+            <Path
+              d={buildLinePath([targetXy, greenXy])}
+              stroke={white}
+              strokeWidth={2.5}
+              strokeDasharray="2 7"
+              strokeLinecap="round"
+            />
+            <Circle
+              cx={targetXy.x}
+              cy={targetXy.y}
+              r={21}
+              fill={white}
+              fillOpacity={0.18}
+              stroke={white}
+              strokeWidth={2.5}
+            />
+            <Circle testID="target" cx={targetXy.x} cy={targetXy.y} r={4} fill={orange} />
+            {!caddie.isFromTee && (
+              <Circle cx={originXy.x} cy={originXy.y} r={19} fill={white} fillOpacity={0.25} />
+            )}
+            <Circle
+              cx={originXy.x}
+              cy={originXy.y}
+              r={caddie.isFromTee ? 6 : 9}
+              fill={caddie.isFromTee ? navy : PLAYER_COLOR}
+              stroke={white}
+              strokeWidth={3}
+            />
+          </Svg>
+          {target !== greenCenter && (
+            <>
+              <DistanceTag
+                label="Target to green"
+                shot={{ distanceM: calculateDistanceM(target, greenCenter) }}
+                units={caddie.units}
+                anchor={approachAnchor}
+                camera={camera}
+              />
+              <DistanceTag
+                label="To target"
+                shot={caddie.adviseShot(target)}
+                units={caddie.units}
+                anchor={{
+                  x: shotAnchor.x,
+                  y: Math.max(shotAnchor.y, approachAnchor.y + MIN_TAG_SPACING),
+                }}
+                camera={camera}
+              />
+            </>
+          )}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+TargetOverlay.propTypes = {
+  layout: holeLayoutPropType.isRequired,
+  camera: cameraPropType.isRequired,
+};

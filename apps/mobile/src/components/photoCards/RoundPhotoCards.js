@@ -1,0 +1,3 @@
+export function RoundPhotoCards() {
+  return null;
+}

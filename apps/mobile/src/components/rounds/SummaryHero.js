@@ -1,0 +1,88 @@
+import { formatToPar } from '@pipit/domain/rounds';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { Badge, Column, Figure, Row, SPACING, Text } from '../../design-system/index.js';
+import { useRoundHistory } from '../../hooks/rounds/useRoundHistory.js';
+import { formatDay } from '../../utils/dates.js';
+import { joinDetails } from '../../utils/format.js';
+import { cardPropType, roundPropType } from '../propTypes.js';
+
+const MIN_PLAYING_MINUTES = 20;
+const MAX_PLAYING_MINUTES = 10 * 60;
+
+/** Returns "4 h 12 min", or null for a round that was typed in afterwards or finished on a later day. */
+function formatPlayingTime({ startedAt, finishedAt }) {
+  const minuteCount = differenceInMinutes(finishedAt ?? startedAt, startedAt);
+  if (minuteCount < MIN_PLAYING_MINUTES || minuteCount > MAX_PLAYING_MINUTES) {
+    return null;
+  }
+  return minuteCount < 60
+    ? `${minuteCount} min`
+    : `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
+}
+
+export function SummaryHero({ round, card: { totals } }) {
+  const history = useRoundHistory();
+  const comparableRounds = (history.data ?? []).filter(
+    (other) =>
+      other.id !== round.id &&
+      other.status === 'finished' &&
+      other.courseId === round.courseId &&
+      other.holeCount === round.holeCount,
+  );
+  const isBest =
+    round.status === 'finished' &&
+    comparableRounds.length > 0 &&
+    comparableRounds.every((other) => totals.strokes < other.strokes);
+
+  return (
+    <Column gap="xs" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg }}>
+      <Row gap="md" align="flex-end">
+        <Column gap="sm" align="flex-start" isFlexible>
+          {isBest && (
+            <Badge
+              tone="hero"
+              icon="ribbon-outline"
+              label={history.hasNextPage ? 'Your recent best here' : 'Your best here'}
+            />
+          )}
+          {round.status === 'abandoned' && (
+            <Badge
+              tone="hero"
+              label={`Abandoned after ${totals.playedHoleCount} of ${round.holeCount}`}
+            />
+          )}
+          <Text
+            variant={round.courseName.length > 24 ? 'heading' : 'title'}
+            color="onHero"
+            role="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+          >
+            {round.courseName}
+          </Text>
+        </Column>
+        {totals.strokes !== null && (
+          <Row
+            gap="xs"
+            align="baseline"
+            accessible
+            aria-label={`Total ${totals.strokes}, ${formatToPar(totals.toPar)}`}
+            style={{ marginVertical: -SPACING.sm }}
+          >
+            <Figure size={80} color="onHero">
+              {totals.strokes}
+            </Figure>
+            <Figure size={28} color="accent">
+              {formatToPar(totals.toPar)}
+            </Figure>
+          </Row>
+        )}
+      </Row>
+      <Text variant="supporting" color="onHeroSecondary">
+        {joinDetails(formatDay(round.startedAt), `${round.teeSet} tees`, formatPlayingTime(round))}
+      </Text>
+    </Column>
+  );
+}
+
+SummaryHero.propTypes = { round: roundPropType.isRequired, card: cardPropType.isRequired };

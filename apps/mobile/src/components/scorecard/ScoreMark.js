@@ -1,0 +1,55 @@
+import { classifyScore } from '@pipit/domain/rounds';
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+import { Figure, RADII, useTheme } from '../../design-system/index.js';
+import { holePropType } from '../propTypes.js';
+
+const MARKS = {
+  eagle: { color: 'success', background: 'successMuted', ringInsets: [0, 2.5], isRound: true },
+  birdie: { color: 'success', background: 'successMuted', ringInsets: [0], isRound: true },
+  par: { color: 'text', ringInsets: [] },
+  bogey: { color: 'warning', ringInsets: [0] },
+  double: { color: 'error', ringInsets: [0, 2.5] },
+  pickedUp: { color: 'textSecondary', ringInsets: [0], borderStyle: 'dashed' },
+};
+
+const styles = StyleSheet.create({
+  mark: { alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', borderWidth: 1.2 },
+  struck: { textDecorationLine: 'line-through' },
+});
+
+/** A hole's strokes, circled under par, boxed over par, and struck through when picked up. */
+export function ScoreMark({ hole, size = 26 }) {
+  const { colors } = useTheme();
+  if (hole.strokes === null) {
+    return <View style={{ width: size, height: size }} />;
+  }
+
+  const { color, background, ringInsets, isRound, borderStyle } =
+    MARKS[hole.isPickedUp ? 'pickedUp' : classifyScore(hole)];
+  return (
+    <View style={[styles.mark, { width: size, height: size }]}>
+      {ringInsets.map((inset) => (
+        <View
+          key={inset}
+          style={[
+            styles.ring,
+            {
+              inset,
+              borderStyle,
+              borderColor: colors[color],
+              backgroundColor: colors[background],
+              borderRadius: isRound ? RADII.pill : 5 - inset,
+            },
+          ]}
+        />
+      ))}
+      <Figure size={Math.round(size * 0.62)} color={color} style={hole.isPickedUp && styles.struck}>
+        {hole.strokes}
+      </Figure>
+    </View>
+  );
+}
+
+ScoreMark.propTypes = { hole: holePropType.isRequired, size: PropTypes.number };

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useIsOnline } from '../useIsOnline.js';
+import { useStoredValue } from '../useStoredValue.js';
+
+/**
+ * Decides whether one hole shows aerial imagery. The map also reports "loaded" when its tiles have
+ * failed, so offline the image shows only after the player asks for it, in case it is cached.
+ */
+export function useImagery() {
+  const isOnline = useIsOnline();
+  const [isRequested, setIsRequested] = useStoredValue('prefersImagery', true);
+  const [loadResult, setLoadResult] = useState(null);
+  const [acceptsCachedTiles, setAcceptsCachedTiles] = useState(false);
+  const isShown =
+    isRequested && loadResult !== null && (loadResult.wasOnline || acceptsCachedTiles);
+
+  return {
+    isRequested,
+    isShown,
+    handleLoaded: () =>
+      setLoadResult((previous) => (previous?.wasOnline ? previous : { wasOnline: isOnline })),
+
+    toggleImagery() {
+      setIsRequested(!isShown);
+      setAcceptsCachedTiles(true);
+      if (isShown) {
+        setLoadResult(null);
+      }
+    },
+  };
+}
