@@ -71,3 +71,7 @@ export async function dropDatabase(databaseUrl) {
     `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
   );
 }
+
+export async function assertDatabaseReachable() {
+  await queryMaintenanceDatabase('SELECT 1');
+}

@@ -1,0 +1,3 @@
+export function CheckinControls() {
+  return null;
+}

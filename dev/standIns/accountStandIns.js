@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export async function createAccountStandIns() {
+  return { externalServices: {}, createRouter: () => Router() };
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export async function createBookingStandIns() {
+  return { externalServices: {}, createRouter: () => Router() };
+}
