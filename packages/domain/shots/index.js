@@ -1,0 +1,2 @@
+export * from './clubs.js';
+export * from './shots.js';

@@ -1,0 +1,2 @@
+export * from './roundStats.js';
+export * from './schemas.js';
