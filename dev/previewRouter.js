@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
+import { createSampleMediaRouter } from './media/sampleMediaRouter.js';
 
 function serveDirectory(relativePath, baseUrl) {
   return express.static(fileURLToPath(new URL(relativePath, baseUrl)));
@@ -9,6 +10,7 @@ export function createPreviewRouter(serveBundle) {
   return express
     .Router()
     .get('/app.js', serveBundle)
+    .use('/media', createSampleMediaRouter())
     .use(serveDirectory('preview/public', import.meta.url))
     .use(
       '/fonts',
