@@ -1,0 +1,38 @@
+import { getJointCenter, SWING_FAILURE_CODES } from '@pipit/domain/swings';
+
+/** One stray detection in an empty scene is not a person. */
+const MIN_SAMPLE_COUNT = 2;
+
+/** The video does not allow an analysis. `failureCode` is one of `SWING_FAILURE_CODES`. */
+export class SwingFailureError extends Error {
+  constructor(failureCode) {
+    super(`Swing analysis failed with ${failureCode}`);
+    this.failureCode = failureCode;
+  }
+}
+
+/** BlazePose places a joint that it cannot see outside the image. */
+function isBodyInFrame(pose, { width, height }) {
+  return [pose.head, getJointCenter(pose, 'Hip'), pose.leftAnkle, pose.rightAnkle].every(
+    ({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height,
+  );
+}
+
+/** Returns why a track cannot be analyzed, or null. `swing` is its result of `findSwing`. */
+export function findFailureCode({ clip, samples }, swing) {
+  if (samples.length < MIN_SAMPLE_COUNT) {
+    return SWING_FAILURE_CODES.noPerson;
+  }
+
+  // The golfer may walk into and out of the picture before and after the swing.
+  const judgedSamples = swing?.isComplete
+    ? samples.filter(
+        ({ frameIndex }) => Math.abs(frameIndex - swing.lowest.frameIndex) <= 2 * swing.span,
+      )
+    : samples;
+  const framedSamples = judgedSamples.filter(({ pose }) => isBodyInFrame(pose, clip.images[0]));
+  if (framedSamples.length < judgedSamples.length / 2) {
+    return SWING_FAILURE_CODES.bodyNotInFrame;
+  }
+  return swing?.isComplete ? null : SWING_FAILURE_CODES.noCompleteSwing;
+}
