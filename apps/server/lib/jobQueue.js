@@ -1,14 +1,27 @@
 import { PgBoss } from 'pg-boss';
 
 export const MEDIA_DELETION_QUEUE = 'media-deletion';
+export const SWING_ANALYSIS_QUEUE = 'swing-analysis';
+
+/** Receives each job of `SWING_ANALYSIS_QUEUE` that has failed on every attempt. */
+export const SWING_FAILURE_QUEUE = 'swing-failure';
+
+/** How often a worker looks for jobs whose heartbeat has stopped. */
+const SUPERVISION_INTERVAL_SECONDS = 5;
+
+const BACKOFF_OPTIONS = { retryLimit: 20, retryDelay: 5, retryBackoff: true, retryDelayMax: 3600 };
 
 /** The pg-boss options of each queue. `npm run migrate` applies them. */
 const QUEUE_OPTIONS = {
-  [MEDIA_DELETION_QUEUE]: {
-    retryLimit: 20,
-    retryDelay: 5,
-    retryBackoff: true,
-    retryDelayMax: 3600,
+  [MEDIA_DELETION_QUEUE]: { ...BACKOFF_OPTIONS, notify: true },
+  [SWING_FAILURE_QUEUE]: BACKOFF_OPTIONS,
+  [SWING_ANALYSIS_QUEUE]: {
+    notify: true,
+    retryLimit: 2,
+    retryDelay: 1,
+    heartbeatSeconds: 15,
+    expireInSeconds: 900,
+    deadLetter: SWING_FAILURE_QUEUE,
   },
 };
 
@@ -38,7 +51,13 @@ export async function migrateJobQueue(config, logger) {
 
 /** Returns a started pg-boss instance. Only a worker supervises, which retries expired jobs. */
 export function startJobQueue(config, logger, { isWorker }) {
-  return createBoss(config, logger, { migrate: false, supervise: isWorker }).start();
+  return createBoss(config, logger, {
+    migrate: false,
+    supervise: isWorker,
+    superviseIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
+    monitorIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
+    useListenNotify: isWorker,
+  }).start();
 }
 
 /** Enqueues a job in `transaction`, so that the job exists exactly when the transaction commits. */
