@@ -1,0 +1,25 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+/**
+ * Returns a function that requests a run of the async `task`, which must not reject. The first run
+ * starts at once. Later runs never overlap and start at least `intervalMs` apart.
+ */
+export function throttleTask(task, intervalMs) {
+  let isRequested = false;
+  let isRunning = false;
+
+  return async function requestRun() {
+    isRequested = true;
+    if (isRunning) {
+      return;
+    }
+
+    isRunning = true;
+    while (isRequested) {
+      isRequested = false;
+      await task();
+      await delay(intervalMs, undefined, { ref: false });
+    }
+    isRunning = false;
+  };
+}
