@@ -2,6 +2,7 @@ import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@pipit/domain/geometry';
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { appConfig } from './appConfig.js';
 
 /** At zoom 0, Google's map is this many points wide. */
 const WORLD_WIDTH = 256;
@@ -13,6 +14,11 @@ function calculateZoom({ center, metersPerPoint }) {
 
 /** Google's aerial image for `camera`. It takes no gestures, so the overlay always lines up. */
 export function AerialMap({ camera, onLoaded }) {
+  // Google's SDK crashes without a key. `onLoaded` is then never called, so the drawn hole stays.
+  if (!appConfig.hasMapsKey) {
+    return null;
+  }
+
   return (
     <MapView
       style={StyleSheet.absoluteFill}

@@ -8,21 +8,34 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 
+const FILE_SCHEME = 'file://';
+
 /** A stored path is relative to the documents directory, which iOS moves when the app updates. */
 function resolveStoredPath(storedPath) {
   return `${DocumentDirectoryPath}/${storedPath}`;
+}
+
+/** The library drops `file://` without decoding the rest, and opens a `content://` URI as it is. */
+function resolveSourcePath(sourceUri) {
+  return sourceUri.startsWith(FILE_SCHEME)
+    ? decodeURIComponent(sourceUri.slice(FILE_SCHEME.length))
+    : sourceUri;
 }
 
 export const files = {
   /** Copies the file at `sourceUri` to `storedPath`, where the system does not purge it. */
   async storeFile(sourceUri, storedPath) {
     const filePath = resolveStoredPath(storedPath);
-    await mkdir(filePath.slice(0, filePath.lastIndexOf('/')));
-    await copyFile(sourceUri, filePath);
+    await mkdir(filePath.slice(0, filePath.lastIndexOf('/')), {
+      NSURLIsExcludedFromBackupKey: true,
+    });
+    // On iOS, a copy fails if its destination exists.
+    await files.deletePath(storedPath);
+    await copyFile(resolveSourcePath(sourceUri), filePath);
   },
 
   async getFileUri(storedPath) {
-    return `file://${resolveStoredPath(storedPath)}`;
+    return FILE_SCHEME + encodeURI(resolveStoredPath(storedPath));
   },
 
   /** Deletes the file or directory at `storedPath`, if there is one. */
@@ -45,6 +58,6 @@ export const files = {
   async writeTemporaryFile(fileName, text) {
     const filePath = `${CachesDirectoryPath}/${fileName}`;
     await writeFile(filePath, text, 'utf8');
-    return `file://${filePath}`;
+    return FILE_SCHEME + encodeURI(filePath);
   },
 };

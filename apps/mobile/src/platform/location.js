@@ -17,6 +17,9 @@ const WATCH_OPTIONS = {
   maximumAge: 0,
 };
 
+/** Shorter than the age at which a position counts as weak. */
+const RESTART_TIMEOUT_MS = 10_000;
+
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
   authorizationLevel: 'whenInUse',
@@ -42,25 +45,45 @@ async function resolvePermission(getStatuses) {
   return statuses[ACCESS_COARSE_LOCATION] === RESULTS.GRANTED ? 'approximate' : 'denied';
 }
 
+/** Calls `onPosition({ lat, lng, accuracyM, timestampMs })` until the returned function is called. */
+function watchPosition(onPosition, onError) {
+  let watchId;
+  let restartTimer;
+
+  function handleUpdate({ coords, timestamp }) {
+    // iOS may pause updates for a phone that lies still. The library neither disables the pause nor
+    // resumes after it, so a silent watch is started again.
+    if (Platform.OS === 'ios') {
+      clearTimeout(restartTimer);
+      restartTimer = setTimeout(() => {
+        Geolocation.clearWatch(watchId);
+        watchId = Geolocation.watchPosition(handleUpdate, onError, WATCH_OPTIONS);
+      }, RESTART_TIMEOUT_MS);
+    }
+
+    // Core Location marks invalid coordinates with a negative accuracy.
+    if (coords.accuracy >= 0) {
+      onPosition({
+        lat: coords.latitude,
+        lng: coords.longitude,
+        accuracyM: coords.accuracy,
+        timestampMs: Math.round(timestamp),
+      });
+    }
+  }
+
+  watchId = Geolocation.watchPosition(handleUpdate, onError, WATCH_OPTIONS);
+  return () => {
+    clearTimeout(restartTimer);
+    Geolocation.clearWatch(watchId);
+  };
+}
+
 export const location = {
   /** Resolves to 'granted', 'approximate' or 'denied' without prompting. */
   checkPermission: () => resolvePermission(checkMultiple),
 
   requestPermission: () => resolvePermission(requestMultiple),
 
-  /** Calls `onPosition({ lat, lng, accuracyM, timestampMs })` until the returned function is called. */
-  watchPosition(onPosition, onError) {
-    const watchId = Geolocation.watchPosition(
-      ({ coords, timestamp }) =>
-        onPosition({
-          lat: coords.latitude,
-          lng: coords.longitude,
-          accuracyM: coords.accuracy,
-          timestampMs: timestamp,
-        }),
-      onError,
-      WATCH_OPTIONS,
-    );
-    return () => Geolocation.clearWatch(watchId);
-  },
+  watchPosition,
 };
