@@ -1,3 +1,4 @@
+import { sumBy } from '@pipit/domain/common';
 import { applyScorecard, hasStrokeIndexes } from '@pipit/domain/courses';
 import { NotFoundError } from '../lib/errors.js';
 
@@ -24,6 +25,8 @@ const HOLE_JSON_SQL = `json_build_object(
   'videoUrl', CASE WHEN video_path IS NOT NULL
     THEN format('/courses/%s/holes/%s/video', course_id, number) END
 )`;
+
+const HAZARD_WEIGHTS = { water: 4, bunker: 1 };
 
 function throwCourseNotFound(courseId) {
   throw new NotFoundError('COURSE_NOT_FOUND', `courseId ${courseId} was not found`);
@@ -71,20 +74,19 @@ export async function getCourse({ database }, userId, courseId) {
   return { ...course, ...geometry };
 }
 
-/** Returns `{ hole, outlines }` of the first hole with the highest par, for a list thumbnail. */
+/** Returns `{ hole, outlines }` of the hole with the most water and sand, for a list thumbnail. */
 export async function getCourseThumbnail({ database }, userId, courseId) {
-  const { hole, outlines } =
-    (await database.queryRow(
-      `SELECT outlines,
-              (SELECT ${HOLE_JSON_SQL} FROM course_holes WHERE course_id = courses.id
-               ORDER BY course_holes.par DESC, number LIMIT 1) AS hole
-       FROM courses
-       WHERE id = $2 AND has_map AND ${IS_COURSE_VISIBLE_SQL}`,
-      [userId, courseId],
-    )) ?? throwCourseNotFound(courseId);
+  const { hasMap, holes, outlines } = await getCourse({ database }, userId, courseId);
+  if (!hasMap) {
+    throw new NotFoundError('COURSE_NOT_MAPPED', `Course ${courseId} has no map`);
+  }
 
-  return {
-    hole,
-    outlines: outlines.filter((outline) => outline.holeNumbers.includes(hole.number)),
-  };
+  const weighHazards = (thumbnail) =>
+    sumBy(thumbnail.outlines, (outline) => HAZARD_WEIGHTS[outline.type] ?? 0);
+  return holes
+    .map((hole) => ({
+      hole,
+      outlines: outlines.filter((outline) => outline.holeNumbers.includes(hole.number)),
+    }))
+    .sort((a, b) => weighHazards(b) - weighHazards(a))[0];
 }

@@ -73,7 +73,7 @@ export function findHazards(outlines, lineOfPlay) {
 }
 
 /**
- * Returns `{ type, side, reachM, carryM }` for each of `hazards` ahead of `origin`, nearest first.
+ * Returns `{ id, type, side, reachM, carryM }` for each of `hazards` ahead of `origin`, nearest first.
  * One that any full shot toward the green clears is left out.
  */
 export function measureHazardsAhead(hazards, lineOfPlay, origin) {
@@ -81,11 +81,11 @@ export function measureHazardsAhead(hazards, lineOfPlay, origin) {
   const minCarryM = Math.min(MIN_CARRY_M, calculateDistanceM(origin, lineOfPlay.at(-1)) / 2);
 
   return hazards
-    .map(({ type, side, samples }) => {
+    .map(({ type, side, samples }, id) => {
       const distancesM = samples
         .filter((sample) => sample.alongM > originAlongM)
         .map((sample) => calculateDistanceM(origin, sample));
-      return { type, side, reachM: Math.min(...distancesM), carryM: Math.max(...distancesM) };
+      return { id, type, side, reachM: Math.min(...distancesM), carryM: Math.max(...distancesM) };
     })
     .filter(({ carryM }) => carryM > minCarryM)
     .sort((a, b) => a.reachM - b.reachM);

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../App.js';
 
 /** Renders the whole app on `device`, and waits for its first screen. */
@@ -14,11 +14,11 @@ export async function restartApp(device) {
 
 /** Presses the topmost button named `name`, once there is one. Tabs are buttons too. */
 export async function pressButton(name) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 export async function chooseOption(name) {
-  await fireEvent.press((await screen.findAllByRole('radio', { name })).at(-1));
+  await userEvent.press((await screen.findAllByRole('radio', { name })).at(-1));
 }
 
 export async function fillField(label, text) {

@@ -1,7 +1,26 @@
-import { calculateBearingDeg, createLocalProjection } from '@pipit/domain/geometry';
+import {
+  calculateBearingDeg,
+  calculateDistanceM,
+  createLocalProjection,
+  offsetPoint,
+} from '@pipit/domain/geometry';
 
 const SIDE_MARGIN_M = 22;
 const END_MARGIN_M = 18;
+
+/** Returns the part of `lineOfPlay` that is within `depthM` of the green. */
+export function clipLine(lineOfPlay, depthM) {
+  const greenCenter = lineOfPlay.at(-1);
+  const innerPoints = lineOfPlay.filter((point) => calculateDistanceM(point, greenCenter) < depthM);
+  const outerPoint = lineOfPlay[lineOfPlay.length - innerPoints.length - 1];
+
+  return outerPoint
+    ? [
+        offsetPoint(greenCenter, calculateBearingDeg(greenCenter, outerPoint), depthM),
+        ...innerPoints,
+      ]
+    : innerPoints;
+}
 
 /**
  * Returns the camera that fits `path` into `size` less `padding`, with its first point at the

@@ -59,7 +59,7 @@ export function CourseRow({ course, onPress }) {
   return (
     <Container style={styles.row} onPress={onPress}>
       {thumbnail ? (
-        <HoleThumbnail {...thumbnail} {...THUMBNAIL_SIZE} />
+        <HoleThumbnail {...thumbnail} {...THUMBNAIL_SIZE} depthM={150} />
       ) : (
         <View style={styles.placeholder}>
           <Icon name="flag-outline" color="textSecondary" />

@@ -7,9 +7,8 @@ import { useCaddie } from '../../hooks/holeMap/useCaddie.js';
 import { formatDistance } from '../../utils/format.js';
 import { holeLayoutPropType } from '../propTypes.js';
 import { ElevationChange } from './ElevationChange.js';
+import { HazardList } from './HazardList.js';
 import { useMapStyles } from './mapStyles.js';
-
-const HAZARD_LABELS = { bunker: 'Bunker', water: 'Water' };
 
 function PanelLabel(props) {
   return (
@@ -40,18 +39,14 @@ EdgeDistance.propTypes = {
 };
 
 /** Distances to the green, and below them the reach and carry of the hazards ahead. */
-export function DistancePanel({ layout, maxHazardCount }) {
+export function DistancePanel({ layout }) {
   const styles = useMapStyles();
   const { origin, isFromTee, isDimmed, units, adviseShot } = useCaddie(layout);
   const { frontM, centerM, backM } = calculateGreenDistances(layout.hole, origin);
   const { adjustedDistanceM, elevDiffM, club } = adviseShot(layout.hole.greenCenter);
-  const hazards = measureHazardsAhead(layout.hazards, layout.lineOfPlay, origin).slice(
-    0,
-    maxHazardCount,
-  );
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" isFlexible style={styles.passThrough}>
       <View style={styles.panel}>
         <View testID="green-distances" style={isDimmed && styles.dimmed}>
           {isFromTee && (
@@ -94,29 +89,15 @@ export function DistancePanel({ layout, maxHazardCount }) {
           )}
         </View>
       </View>
-      {hazards.length > 0 && (
-        <Column gap="xs" style={styles.panel}>
-          {hazards.map(({ type, side, reachM, carryM }) => (
-            <View
-              key={`${type}:${side}:${carryM}`}
-              accessible
-              aria-label={`${HAZARD_LABELS[type]} ${side}, reach ${formatDistance(reachM, units)}, carry ${formatDistance(carryM, units)}`}
-              style={isDimmed && styles.dimmed}
-            >
-              <PanelLabel>{`${HAZARD_LABELS[type]} ${side}`}</PanelLabel>
-              <Figure
-                size={22}
-                color="onHero"
-              >{`${convertDistance(reachM, units)} – ${convertDistance(carryM, units)}`}</Figure>
-            </View>
-          ))}
-        </Column>
-      )}
+      <HazardList
+        hazards={measureHazardsAhead(layout.hazards, layout.lineOfPlay, origin)}
+        units={units}
+        isDimmed={isDimmed}
+      />
     </Column>
   );
 }
 
 DistancePanel.propTypes = {
   layout: holeLayoutPropType.isRequired,
-  maxHazardCount: PropTypes.number.isRequired,
 };

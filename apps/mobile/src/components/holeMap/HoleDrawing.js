@@ -57,7 +57,7 @@ function HoleDrawingView({ hole, outlines, camera }) {
     linePath +
     holeShapes
       .filter((shape) => shape.type !== 'water')
-      .map((shape) => shape.path)
+      .map((shape) => `${buildLinePath(shape.rings[0])}Z`)
       .join('');
   const stripeWidth = STRIPE_WIDTH_M / metersPerPoint;
 

@@ -18,12 +18,10 @@ import { PANEL_WIDTH, TOP_BAR_HEIGHT, useMapStyles } from './mapStyles.js';
 import { TargetOverlay } from './TargetOverlay.js';
 
 const NOTICE_HEIGHT = 56;
-const TALL_MAP_HEIGHT = 640;
 
-// Google's logo and copyright line occupy the bottom 28 points, so nothing opaque goes there.
+// Google's logo and copyright line occupy the bottom 40 points, so nothing opaque goes there.
 const styles = StyleSheet.create({
-  panels: { position: 'absolute', left: SPACING.md, right: SPACING.md },
-  buttons: { position: 'absolute', right: SPACING.md, bottom: 48 },
+  panels: { position: 'absolute', left: SPACING.md, right: SPACING.md, bottom: 40 },
   credit: { position: 'absolute', right: SPACING.md, pointerEvents: 'none' },
 });
 
@@ -57,38 +55,36 @@ export function HoleMap({ round, course, size }) {
       {!isLocationDenied && <TargetOverlay layout={layout} camera={camera} />}
       <Row
         gap="sm"
-        align="flex-start"
+        align="stretch"
         style={[styles.panels, mapStyles.passThrough, { top: contentTop }]}
       >
-        {isLocationDenied ? (
-          <LocationOffPanel />
-        ) : (
-          <>
-            <DistancePanel layout={layout} maxHazardCount={size.height < TALL_MAP_HEIGHT ? 2 : 3} />
-            <Column isFlexible style={mapStyles.passThrough}>
-              <MapNotice hole={layout.hole} nextHole={nextCourseHole} onGoToHole={goToHole} />
-            </Column>
-          </>
-        )}
+        <Column gap="sm" justify="space-between" style={mapStyles.passThrough}>
+          {isLocationDenied ? <LocationOffPanel /> : <DistancePanel layout={layout} />}
+          <Row gap="sm" style={mapStyles.passThrough}>
+            <Button
+              label={isGreenView ? 'Show the hole' : 'Zoom to the green'}
+              icon={isGreenView ? 'contract-outline' : 'flag-outline'}
+              variant="heroPlain"
+              isIconOnly
+              style={mapStyles.control}
+              onPress={() => setIsGreenView(!isGreenView)}
+            />
+            <Button
+              label={imagery.isShown ? 'Show the drawn hole' : 'Show the aerial image'}
+              icon={imagery.isShown ? 'map-outline' : 'earth-outline'}
+              variant="heroPlain"
+              isIconOnly
+              style={mapStyles.control}
+              onPress={imagery.toggleImagery}
+            />
+          </Row>
+        </Column>
+        <Column isFlexible style={mapStyles.passThrough}>
+          {!isLocationDenied && (
+            <MapNotice hole={layout.hole} nextHole={nextCourseHole} onGoToHole={goToHole} />
+          )}
+        </Column>
       </Row>
-      <Column gap="sm" style={styles.buttons}>
-        <Button
-          label={isGreenView ? 'Show the hole' : 'Zoom to the green'}
-          icon={isGreenView ? 'contract-outline' : 'flag-outline'}
-          variant="heroPlain"
-          isIconOnly
-          style={mapStyles.control}
-          onPress={() => setIsGreenView(!isGreenView)}
-        />
-        <Button
-          label={imagery.isShown ? 'Show the drawn hole' : 'Show the aerial image'}
-          icon={imagery.isShown ? 'map-outline' : 'earth-outline'}
-          variant="heroPlain"
-          isIconOnly
-          style={mapStyles.control}
-          onPress={imagery.toggleImagery}
-        />
-      </Column>
       {course.attribution && (
         <Text
           variant="caption"

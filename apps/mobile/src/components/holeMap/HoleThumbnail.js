@@ -2,14 +2,15 @@ import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../design-system/index.js';
-import { fitCamera } from '../../utils/mapCamera.js';
+import { clipLine, fitCamera } from '../../utils/mapCamera.js';
 import { holePropType } from '../propTypes.js';
 import { HoleDrawing } from './HoleDrawing.js';
 
-export function HoleThumbnail({ hole, outlines, width, height }) {
+/** A small drawing of `hole`, or of its last `depthM`. */
+export function HoleThumbnail({ hole, outlines, width, height, depthM = Infinity }) {
   const camera = useMemo(
-    () => fitCamera(hole.line, { width, height }, { top: 5, bottom: 6 }),
-    [hole, width, height],
+    () => fitCamera(clipLine(hole.line, depthM), { width, height }, { top: 5, bottom: 6 }),
+    [hole, width, height, depthM],
   );
 
   return (
@@ -24,4 +25,5 @@ HoleThumbnail.propTypes = {
   outlines: PropTypes.arrayOf(PropTypes.shape({})).isRequired,
   width: PropTypes.number.isRequired,
   height: PropTypes.number.isRequired,
+  depthM: PropTypes.number,
 };

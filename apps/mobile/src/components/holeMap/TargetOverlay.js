@@ -2,7 +2,7 @@ import { calculateDistanceM } from '@pipit/domain/geometry';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { BRAND_COLORS } from '../../design-system/index.js';
+import { BRAND_COLORS, ThemeContext, THEMES } from '../../design-system/index.js';
 import { useCaddie } from '../../hooks/holeMap/useCaddie.js';
 import { useTarget } from '../../hooks/holeMap/useTarget.js';
 import { createScreenProjection } from '../../utils/mapCamera.js';
@@ -74,7 +74,7 @@ export function TargetOverlay({ layout, camera }) {
             />
           </Svg>
           {target !== greenCenter && (
-            <>
+            <ThemeContext value={THEMES.light}>
               <DistanceTag
                 label="Target to green"
                 shot={{ distanceM: calculateDistanceM(target, greenCenter) }}
@@ -92,7 +92,7 @@ export function TargetOverlay({ layout, camera }) {
                 }}
                 camera={camera}
               />
-            </>
+            </ThemeContext>
           )}
         </View>
       </View>

@@ -1,18 +1,23 @@
 import { sumBy } from '@pipit/domain/common';
 import { calculateHoleLengthM } from '@pipit/domain/courses';
+import { findCourseHole, listHoleNumbers } from '@pipit/domain/rounds';
 import PropTypes from 'prop-types';
 import { ChipGroup, Field } from '../../design-system/index.js';
 import { useUser } from '../../hooks/useUser.js';
 import { formatDistance, joinDetails } from '../../utils/format.js';
-import { coursePropType } from '../propTypes.js';
+import { coursePropType, roundPropType } from '../propTypes.js';
 
-export function TeeSetPicker({ course, value, onChange }) {
+export function TeeSetPicker({ course, setup, onChange }) {
+  const value = setup.teeSet;
+  const holes = listHoleNumbers(setup.startHole, setup.holeCount).map((number) =>
+    findCourseHole(course.holes, number),
+  );
   const { units } = useUser();
   const { courseRating, slopeRating } = course.teeSets.find(({ name }) => name === value);
   const hint = joinDetails(
     course.hasMap &&
       formatDistance(
-        sumBy(course.holes, (hole) => calculateHoleLengthM(hole, value)),
+        sumBy(holes, (hole) => calculateHoleLengthM(hole, value)),
         units,
       ),
     courseRating && `Rating ${courseRating.toFixed(1)}`,
@@ -33,6 +38,6 @@ export function TeeSetPicker({ course, value, onChange }) {
 
 TeeSetPicker.propTypes = {
   course: coursePropType.isRequired,
-  value: PropTypes.string.isRequired,
+  setup: roundPropType.isRequired,
   onChange: PropTypes.func.isRequired,
 };

@@ -7,7 +7,7 @@ import { describeFormatResult, FORMAT_FIELDS } from '../../utils/scoreText.js';
 import { playerPropType, roundPropType } from '../propTypes.js';
 import { NineGrid } from '../scorecard/NineGrid.js';
 
-/** One player's whole card. In a group or a handicap format, a row above it gives their result. */
+/** One player's whole card. In a group or with a handicap, a row above it gives their result. */
 export function PlayerCard({ round, player: { guestId, name, card }, onSelectHole }) {
   const { holes, totals, playingHandicap } = card;
   const extraFields = [
@@ -18,6 +18,7 @@ export function PlayerCard({ round, player: { guestId, name, card }, onSelectHol
   const subtitle = joinDetails(
     guestId && 'Guest',
     playingHandicap !== null && `Plays off ${formatHandicap(playingHandicap)}`,
+    playingHandicap !== null && totals.netStrokes !== null && `Net ${totals.netStrokes}`,
     totals.playedHoleCount < holes.length && `${totals.playedHoleCount} of ${holes.length} holes`,
   );
   const result = totals.strokes !== null && (
@@ -29,7 +30,7 @@ export function PlayerCard({ round, player: { guestId, name, card }, onSelectHol
 
   return (
     <Card isPadded={false}>
-      {(round.guests.length > 0 || formatResult !== null) && (
+      {(round.guests.length > 0 || playingHandicap !== null || formatResult !== null) && (
         <ListRow title={name} subtitle={subtitle} trailing={result} />
       )}
       {splitIntoNines(holes).map((nine) => (

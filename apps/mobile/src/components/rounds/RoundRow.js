@@ -1,6 +1,6 @@
 import { formatToPar } from '@pipit/domain/rounds';
 import { useNavigation } from '@react-navigation/native';
-import { isThisYear } from 'date-fns/isThisYear';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { Badge, Figure, ListRow, Row } from '../../design-system/index.js';
 import { formatDate } from '../../utils/dates.js';
 import { formatCount, joinDetails } from '../../utils/format.js';
@@ -12,7 +12,8 @@ export function RoundRow({ summary }) {
   const navigation = useNavigation();
   const isAbandoned = summary.status === 'abandoned';
   const subtitle = joinDetails(
-    !isThisYear(summary.startedAt) && formatDate(summary.startedAt, 'yyyy'),
+    differenceInMonths(Date.now(), summary.startedAt) >= 11 &&
+      formatDate(summary.startedAt, 'yyyy'),
     isAbandoned
       ? `${summary.playedHoleCount} of ${summary.holeCount} holes`
       : `${summary.holeCount} holes`,

@@ -29,6 +29,7 @@ export function SummaryHero({ round, card: { totals } }) {
       other.courseId === round.courseId &&
       other.holeCount === round.holeCount,
   );
+  const isLongName = round.courseName.length > 20;
   const isBest =
     round.status === 'finished' &&
     comparableRounds.length > 0 &&
@@ -36,8 +37,12 @@ export function SummaryHero({ round, card: { totals } }) {
 
   return (
     <Column gap="xs" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg }}>
-      <Row gap="md" align="flex-end">
-        <Column gap="sm" align="flex-start" isFlexible>
+      <Row gap="md" align="flex-end" justify="space-between" canWrap>
+        <Column
+          gap="sm"
+          align="flex-start"
+          style={{ flexGrow: 1, flexBasis: isLongName ? 210 : 120 }}
+        >
           {isBest && (
             <Badge
               tone="hero"
@@ -52,7 +57,7 @@ export function SummaryHero({ round, card: { totals } }) {
             />
           )}
           <Text
-            variant={round.courseName.length > 24 ? 'heading' : 'title'}
+            variant={isLongName ? 'heading' : 'title'}
             color="onHero"
             role="heading"
             numberOfLines={3}

@@ -1,26 +1,12 @@
 import { resolveOrigin } from '@pipit/domain/caddie';
-import { calculateBearingDeg, calculateDistanceM, offsetPoint } from '@pipit/domain/geometry';
+import { calculateDistanceM } from '@pipit/domain/geometry';
 import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '../../context/AuthContext.js';
-import { fitCamera } from '../../utils/mapCamera.js';
+import { clipLine, fitCamera } from '../../utils/mapCamera.js';
 
 const DEPTH_STEP_M = 100;
 const DEPTH_HYSTERESIS_M = 15;
 const GREEN_VIEW_DEPTH_M = 55;
-
-/** Returns the part of `lineOfPlay` that is within `depthM` of the green. */
-function clipLine(lineOfPlay, depthM) {
-  const greenCenter = lineOfPlay.at(-1);
-  const innerPoints = lineOfPlay.filter((point) => calculateDistanceM(point, greenCenter) < depthM);
-  const outerPoint = lineOfPlay[lineOfPlay.length - innerPoints.length - 1];
-
-  return outerPoint
-    ? [
-        offsetPoint(greenCenter, calculateBearingDeg(greenCenter, outerPoint), depthM),
-        ...innerPoints,
-      ]
-    : innerPoints;
-}
 
 /** Returns `depthM` while it suits `position`, so that GPS jitter at a step does not move the map. */
 function chooseDepthM(depthM, { hole, teeSet }, position) {

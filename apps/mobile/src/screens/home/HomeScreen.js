@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { NextBookingSection } from '../../components/bookings/NextBookingSection.js';
 import { ErrorBanner } from '../../components/common/ErrorBanner.js';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner.js';
@@ -36,6 +37,8 @@ export function HomeScreen() {
   const activeRound = useActiveRound();
   const history = useRoundHistory();
   const openNewRound = useNewRoundNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < 370;
   const now = new Date();
   const hasEmptyHistory = history.data?.length === 0;
   const isFirstRound = hasEmptyHistory && !activeRound;
@@ -56,6 +59,7 @@ export function HomeScreen() {
             icon="add"
             variant="secondary"
             isCompact
+            isIconOnly={isNarrow}
             onPress={openNewRound}
           />
         )

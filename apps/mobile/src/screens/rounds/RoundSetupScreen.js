@@ -74,7 +74,7 @@ function RoundSetupForm({ course, eventId, onEditScorecard }) {
       {course.teeSets.length > 1 && (
         <TeeSetPicker
           course={course}
-          value={setup.teeSet}
+          setup={setup}
           onChange={(teeSet) => changeSetup({ teeSet })}
         />
       )}

@@ -1,5 +1,6 @@
 import { findPlayer, mergeScore, summarizeRound } from '@pipit/domain/rounds';
 import { shallow } from 'zustand/vanilla/shallow';
+import { STAGES } from '../outbox/index.js';
 
 /** Returns whether `localRound`, already merged with `serverRound`, holds anything that it lacks. */
 function isAheadOfServer(localRound, serverRound) {
@@ -18,6 +19,14 @@ function isAheadOfServer(localRound, serverRound) {
 /** Applies the server's answers to the stored rounds, and returns the functions that download rounds. */
 export function createRoundSync({ api, outbox, roundStore }) {
   const getLocalRound = (roundId) => roundStore.store.getState().roundsById[roundId];
+  // A rejected score or status does not count: its cause may be that the server lacks the round.
+  const isUploading = (roundId) =>
+    outbox.store
+      .getState()
+      .entries.some(
+        (entry) =>
+          entry.groupId === roundId && (!entry.rejection || entry.stage === STAGES.creation),
+      );
   const onDeleted = (entry) => roundStore.removeRound(entry.groupId);
   const onAcknowledged = (entry, serverRound) => roundStore.mergeServerRound(serverRound);
 
@@ -39,7 +48,7 @@ export function createRoundSync({ api, outbox, roundStore }) {
    * had acknowledged, as after a restore from backup, the phone's copy is uploaded again.
    */
   async function downloadRound(roundId) {
-    const syncedRound = outbox.hasGroupEntries(roundId) ? undefined : getLocalRound(roundId);
+    const syncedRound = isUploading(roundId) ? undefined : getLocalRound(roundId);
     try {
       const serverRound = await api.get(`/rounds/${roundId}`);
       const isUnedited = syncedRound !== undefined && syncedRound === getLocalRound(roundId);
@@ -70,7 +79,7 @@ export function createRoundSync({ api, outbox, roundStore }) {
 
     const roundIds = new Set([...summariesById.keys(), ...localRounds.map((round) => round.id)]);
     const staleRoundIds = [...roundIds].filter(
-      (roundId) => !outbox.hasGroupEntries(roundId) && !isInAgreement(roundId),
+      (roundId) => !isUploading(roundId) && !isInAgreement(roundId),
     );
     await Promise.allSettled(staleRoundIds.map(downloadRound));
   }
