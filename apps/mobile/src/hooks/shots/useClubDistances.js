@@ -1,4 +1,11 @@
-/** Returns `{ label, averageDistanceM }` for each active club that has an average, offline too. */
+import { useMemo } from 'react';
+import { useClubsById } from './useClubs.js';
+
+/** Returns the active clubs that have an `averageDistanceM`, from the bag stored on the phone. */
 export function useClubDistances() {
-  return [];
+  const clubsById = useClubsById();
+  return useMemo(
+    () => Object.values(clubsById).filter((club) => club.active && club.averageDistanceM !== null),
+    [clubsById],
+  );
 }

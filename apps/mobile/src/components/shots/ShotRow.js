@@ -1,0 +1,85 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { useSession } from '../../context/AuthContext.js';
+import { useFeedback } from '../../context/FeedbackContext.js';
+import { Button, Column, Field, ListRow, Sheet } from '../../design-system/index.js';
+import { useClubsById } from '../../hooks/shots/useClubs.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useOutbox } from '../../hooks/useOutbox.js';
+import { useUser } from '../../hooks/useUser.js';
+import { formatTime } from '../../utils/dates.js';
+import { formatDistance, joinDetails } from '../../utils/format.js';
+import { DateBlock } from '../common/DateBlock.js';
+import { ElevationChange } from '../holeMap/ElevationChange.js';
+import { ClubPicker } from './ClubPicker.js';
+import { DistanceFigure } from './DistanceFigure.js';
+
+/** A list row for a shot. Pressing it offers to change the club or delete the shot. */
+export function ShotRow({ shot }) {
+  const { shotStore } = useSession().shots;
+  const { askConfirmation } = useFeedback();
+  const { units } = useUser();
+  const club = useClubsById()[shot.clubId];
+  const isUnsynced = useOutbox(({ entries }) => entries.some(({ itemId }) => itemId === shot.id));
+  const [isEditing, setIsEditing] = useState(false);
+  const distanceText = formatDistance(shot.distanceM, units);
+
+  const retagging = useAction((clubId) => {
+    setIsEditing(false);
+    return shotStore.retagShot(shot.id, clubId);
+  });
+  const deletion = useAction(async () => {
+    setIsEditing(false);
+    const isConfirmed = await askConfirmation({
+      title: 'Delete this shot?',
+      message: `Your ${distanceText} shot will be gone for good, and won't count toward your club distances.`,
+      confirmLabel: 'Delete shot',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await shotStore.deleteShot(shot);
+    }
+  });
+
+  return (
+    <>
+      <ListRow
+        title={club?.label ?? 'No club'}
+        subtitle={joinDetails(formatTime(shot.createdAt), isUnsynced && 'Saved on this phone')}
+        leading={<DateBlock date={shot.createdAt} />}
+        trailing={
+          <Column align="flex-end">
+            <DistanceFigure distanceM={shot.distanceM} />
+            {shot.elevDiffM !== null && (
+              <ElevationChange elevDiffM={shot.elevDiffM} units={units} color="textSecondary" />
+            )}
+          </Column>
+        }
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <Sheet title={`${distanceText} shot`} onClose={() => setIsEditing(false)}>
+          <Field label="Club" hint="Only shots with a club count toward your club distances.">
+            <ClubPicker clubId={shot.clubId} onChange={retagging.run} />
+          </Field>
+          <Button
+            label="Delete shot"
+            icon="trash-outline"
+            variant="dangerLink"
+            onPress={deletion.run}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+ShotRow.propTypes = {
+  shot: PropTypes.shape({
+    id: PropTypes.string,
+    clubId: PropTypes.string,
+    distanceM: PropTypes.number,
+    elevDiffM: PropTypes.number,
+    createdAt: PropTypes.string,
+  }).isRequired,
+};

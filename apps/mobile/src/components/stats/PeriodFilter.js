@@ -1,0 +1,54 @@
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import PropTypes from 'prop-types';
+import { ChipGroup, Column, Row } from '../../design-system/index.js';
+import { DateField } from '../common/DateField.js';
+import { filterPropType } from './propTypes.js';
+
+const PERIOD_OPTIONS = [
+  { value: 'month', label: '30 days' },
+  { value: 'quarter', label: '90 days' },
+  { value: 'year', label: '1 year' },
+  { value: 'all', label: 'All' },
+  { value: 'custom', label: 'Custom' },
+];
+
+const DATE_FIELD_STYLE = { flexGrow: 1, minWidth: 150 };
+
+/** The period of `filter`. Moving one end of a custom period past the other moves both. */
+export function PeriodFilter({ filter: { period, customStart, customEnd }, onChange }) {
+  return (
+    <Column gap="sm">
+      <ChipGroup
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={(value) => onChange({ period: value })}
+      />
+      {period === 'custom' && (
+        <Row gap="sm" canWrap>
+          <Column style={DATE_FIELD_STYLE}>
+            <DateField
+              label="From"
+              value={customStart}
+              onChange={(date) =>
+                onChange({ customStart: date, customEnd: max([date, customEnd]) })
+              }
+            />
+          </Column>
+          <Column style={DATE_FIELD_STYLE}>
+            <DateField
+              label="To"
+              value={customEnd}
+              onChange={(date) =>
+                onChange({ customStart: min([date, customStart]), customEnd: date })
+              }
+            />
+          </Column>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+PeriodFilter.propTypes = { filter: filterPropType.isRequired, onChange: PropTypes.func.isRequired };
