@@ -9,7 +9,8 @@ COMMENT ON COLUMN checkin_keys.key_hash IS 'SHA-256 of the bearer token of the c
 CREATE TABLE checkins (
   id text PRIMARY KEY,
   user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
-  course_id text NOT NULL REFERENCES courses,
+  course_id text REFERENCES courses ON DELETE SET NULL,
+  course_name text NOT NULL,
   local_date date NOT NULL,
   points integer NOT NULL,
   checked_in_at timestamptz NOT NULL,
@@ -19,4 +20,4 @@ CREATE TABLE checkins (
 
 CREATE INDEX checkins_user_history_index ON checkins (user_id, checked_in_at DESC, id DESC);
 
-COMMENT ON TABLE checkins IS 'The points ledger. It has no reference to a booking, so points outlive one';
+COMMENT ON TABLE checkins IS 'The points ledger. A row outlives its booking and its course';

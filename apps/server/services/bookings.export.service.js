@@ -10,7 +10,7 @@ export async function exportUserBookings(database, userId) {
     [userId],
   );
   const checkins = await database.queryRows(
-    `${SELECT_CHECKINS_SQL} WHERE user_id = $1 ORDER BY checked_in_at, checkins.id`,
+    `${SELECT_CHECKINS_SQL} WHERE user_id = $1 ORDER BY checked_in_at, id`,
     [userId],
   );
   const { balance } = await getPoints({ database }, userId);

@@ -3,9 +3,9 @@ import { buildPage } from '../lib/pagination.js';
 const PAGE_SIZE = 20;
 
 export const SELECT_CHECKINS_SQL = `
-  SELECT checkins.id, course_id AS "courseId", courses.name AS "courseName", local_date AS date,
+  SELECT id, course_id AS "courseId", course_name AS "courseName", local_date AS date,
          points, checked_in_at AS "checkedInAt"
-  FROM checkins JOIN courses ON courses.id = course_id`;
+  FROM checkins`;
 
 /** Returns the user's `{ balance, checkinCount }`. */
 export function getPoints({ database }, userId) {
@@ -20,8 +20,8 @@ export function getPoints({ database }, userId) {
 export async function listCheckins({ database }, userId, cursor = ['infinity', '']) {
   const rows = await database.queryRows(
     `${SELECT_CHECKINS_SQL}
-     WHERE user_id = $1 AND (checked_in_at, checkins.id) < ($2, $3)
-     ORDER BY checked_in_at DESC, checkins.id DESC
+     WHERE user_id = $1 AND (checked_in_at, id) < ($2, $3)
+     ORDER BY checked_in_at DESC, id DESC
      LIMIT ${PAGE_SIZE + 1}`,
     [userId, ...cursor],
   );

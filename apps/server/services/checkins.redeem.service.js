@@ -35,11 +35,11 @@ export async function redeemPass({ database }, { courseId, barcode, now }) {
   }
 
   const checkin = await database.queryRow(
-    `INSERT INTO checkins (id, user_id, course_id, local_date, points, checked_in_at)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO checkins (id, user_id, course_id, course_name, local_date, points, checked_in_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (course_id, user_id, local_date) DO NOTHING
      RETURNING points`,
-    [nanoid(), booking.userId, courseId, date, CHECKIN_POINTS, now],
+    [nanoid(), booking.userId, courseId, booking.courseName, date, CHECKIN_POINTS, now],
   );
   const { displayName } = await getUser({ database }, booking.userId);
 

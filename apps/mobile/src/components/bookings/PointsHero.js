@@ -1,0 +1,33 @@
+import { CHECKIN_POINTS } from '@pipit/domain/bookings';
+import PropTypes from 'prop-types';
+import { Card, Column, Figure, Mascot, Row, Text } from '../../design-system/index.js';
+import { formatCount } from '../../utils/format.js';
+
+export function PointsHero({ balance, checkinCount }) {
+  return (
+    <Card isHero gap="md">
+      <Row gap="md">
+        <Column isFlexible accessible>
+          <Text variant="label" color="accent">
+            Your balance
+          </Text>
+          <Figure size={64} color="onHero" numberOfLines={1} adjustsFontSizeToFit>
+            {balance.toLocaleString()}
+          </Figure>
+          <Text variant="bodyStrong" color="onHero">
+            {`From ${formatCount(checkinCount, 'check-in')}`}
+          </Text>
+        </Column>
+        <Mascot size={104} />
+      </Row>
+      <Text variant="supporting" color="onHeroSecondary">
+        {`Checking in earns ${CHECKIN_POINTS} points, once a day at each course.`}
+      </Text>
+    </Card>
+  );
+}
+
+PointsHero.propTypes = {
+  balance: PropTypes.number.isRequired,
+  checkinCount: PropTypes.number.isRequired,
+};
