@@ -1,0 +1,53 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { PHOTO_CARD_LIMITS } from '@pipit/domain/photoCards';
+import sharp from 'sharp';
+import { TooLargeError, ValidationError } from '../lib/errors.js';
+
+const JPEG_SIGNATURE = Buffer.from('ffd8ff', 'hex');
+const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
+const MAX_STORED_SIZE = { width: 2160, height: 2700, fit: 'inside', withoutEnlargement: true };
+// Subsampled chroma would blur the small colored figures.
+const JPEG_OPTIONS = { quality: 92, chromaSubsampling: '4:4:4' };
+
+function throwUnreadableImageError() {
+  throw new ValidationError({ image: ['must be a complete JPEG or PNG file'] }, 'UNREADABLE_IMAGE');
+}
+
+/** Resolves to the image at `filePath` as an upright JPEG without metadata. */
+export async function encodeCardImage(filePath) {
+  const input = await readFile(filePath);
+  // sharp would parse all of an SVG document just to report its format.
+  const hasSignature = (signature) => signature.equals(input.subarray(0, signature.length));
+  if (![JPEG_SIGNATURE, PNG_SIGNATURE].some(hasSignature)) {
+    throwUnreadableImageError();
+  }
+
+  const image = sharp(input, { autoOrient: true, limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(throwUnreadableImageError);
+  const { maxMegapixels } = PHOTO_CARD_LIMITS;
+  if (width * height > maxMegapixels * 1_000_000) {
+    throw new TooLargeError(
+      'IMAGE_RESOLUTION_TOO_HIGH',
+      `image of ${width} × ${height} pixels exceeds the limit of ${maxMegapixels} megapixels`,
+    ).attachField('image');
+  }
+
+  return image
+    .resize(MAX_STORED_SIZE)
+    .flatten({ background: 'white' })
+    .jpeg(JPEG_OPTIONS)
+    .toBuffer()
+    .catch(throwUnreadableImageError);
+}
+
+/** Writes `image` durably to `mediaPath`, or else leaves no file there. */
+export async function writeCardImage(mediaStore, mediaPath, image) {
+  await mediaStore.createDirectory(path.dirname(mediaPath));
+  try {
+    await writeFile(mediaStore.resolvePath(mediaPath), image, { flush: true });
+  } catch (error) {
+    await mediaStore.deletePath(mediaPath);
+    throw error;
+  }
+}
