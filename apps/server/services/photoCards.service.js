@@ -7,7 +7,7 @@ import { getRoundMediaPath } from './rounds.update.service.js';
 import { assertNotDeleted, createTombstone, lockRecordId } from './tombstones.service.js';
 
 const RECORD_TYPE = 'photo_card';
-const UPLOAD_LIMIT = { name: 'photoCardUploads', attemptCount: 120, windowSeconds: 60 * 60 };
+const UPLOAD_LIMIT = { name: 'photo-card-uploads', attemptCount: 120, windowSeconds: 3600 };
 
 const CARD_COLUMNS = `
   id, round_id AS "roundId", frame_id AS "frameId", created_at AS "createdAt",

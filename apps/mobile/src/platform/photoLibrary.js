@@ -15,7 +15,7 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import { describePhoto } from './photoFiles.js';
+import { describePhoto, exportImage } from './photoFiles.js';
 
 const PAGE_SIZE = 60;
 const MAX_PHOTO_SIDE_PIXELS = 3200;
@@ -126,6 +126,8 @@ export const photoLibrary = {
     await copyFile(asset.uri, filePath);
     return { uri: `file://${filePath}`, mimeType: 'video/mp4' };
   },
+
+  exportImage,
 
   /** Asks for the least access that `saveImage` needs. Resolves to 'granted' or 'denied'. */
   async requestSavePermission() {
