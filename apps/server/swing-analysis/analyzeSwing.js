@@ -1,7 +1,7 @@
 import { SWING_FAILURE_CODES, SWING_PHASE_NAMES } from '@pipit/domain/swings';
 import { probeVideo, UnreadableVideoError } from '../lib/ffmpeg.js';
 import { assessSwing } from './assessment.js';
-import { SwingFailureError } from './failures.js';
+import { containsWholeSwing, SwingFailureError } from './failures.js';
 import { findGolferInVideo } from './golferSearch.js';
 import { findPhaseFrames } from './phases.js';
 import { findNearestSample } from './track.js';
@@ -10,7 +10,7 @@ import { findNearestSample } from './track.js';
 export async function samplePhases(golfer) {
   const { clip, samples, sampleFrame } = golfer.track;
   const frameIndexes = findPhaseFrames(golfer);
-  if (frameIndexes.address < 0 || frameIndexes.finish >= clip.images.length) {
+  if (!containsWholeSwing(clip, frameIndexes)) {
     throw new SwingFailureError(SWING_FAILURE_CODES.noCompleteSwing);
   }
 

@@ -1,7 +1,12 @@
-import { getJointCenter, SWING_FAILURE_CODES } from '@pipit/domain/swings';
+import { SWING_FAILURE_CODES } from '@pipit/domain/swings';
 
 /** One stray detection in an empty scene is not a person. */
 const MIN_SAMPLE_COUNT = 2;
+
+const MIN_ANKLE_CONFIDENCE = 0.45;
+
+/** No golfer reaches the finish sooner after impact than this many times the downswing. */
+const MIN_FOLLOW_THROUGH_RATIO = 1.25;
 
 /** The video does not allow an analysis. `failureCode` is one of `SWING_FAILURE_CODES`. */
 export class SwingFailureError extends Error {
@@ -11,10 +16,12 @@ export class SwingFailureError extends Error {
   }
 }
 
-/** BlazePose places a joint that it cannot see outside the image. */
-function isBodyInFrame(pose, { width, height }) {
-  return [pose.head, getJointCenter(pose, 'Hip'), pose.leftAnkle, pose.rightAnkle].every(
-    ({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height,
+/** BlazePose puts a joint that is cut off outside the image, or inside it with low confidence. */
+function isBodyInFrame({ head, leftAnkle, rightAnkle }, { width, height }) {
+  return (
+    [head, leftAnkle, rightAnkle].every(
+      ({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height,
+    ) && Math.max(leftAnkle.confidence, rightAnkle.confidence) >= MIN_ANKLE_CONFIDENCE
   );
 }
 
@@ -35,4 +42,9 @@ export function findFailureCode({ clip, samples }, swing) {
     return SWING_FAILURE_CODES.bodyNotInFrame;
   }
   return swing?.isComplete ? null : SWING_FAILURE_CODES.noCompleteSwing;
+}
+
+/** Returns whether `clip` starts and ends far enough from the phases to show all six. */
+export function containsWholeSwing(clip, { address, top, impact }) {
+  return address >= 0 && impact + MIN_FOLLOW_THROUGH_RATIO * (impact - top) < clip.images.length;
 }

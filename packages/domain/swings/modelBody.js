@@ -14,7 +14,7 @@ const HIP_WIDTH_M = 0.22;
 const ARM_BONE_LENGTH_M = 0.3;
 const LEG_BONE_LENGTH_M = 0.445;
 const HAND_SPACING_M = 0.04;
-const CLUB_LENGTH_M = 0.94;
+const CLUB_LENGTH_M = 0.96;
 
 const UP = [0, 1, 0];
 const TOWARD_TARGET = [1, 0, 0];
