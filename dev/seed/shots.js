@@ -34,7 +34,8 @@ function chooseClubLabel(distanceM) {
 }
 
 function generateShot(chance, start, target, greenCenter) {
-  const clubLabel = chooseClubLabel(calculateDistanceM(start, greenCenter));
+  const longestM = chance.weighted([222, 201, 188, 174], [12, 3, 2, 2]);
+  const clubLabel = chooseClubLabel(Math.min(calculateDistanceM(start, greenCenter), longestM));
   const bearingDeg = chance.normal({ mean: calculateBearingDeg(start, target), dev: 3 });
   const distanceM = TYPICAL_DISTANCES_M[clubLabel] * chance.normal({ mean: 1, dev: 0.04 });
   return { clubLabel, start, end: offsetPoint(start, bearingDeg, distanceM) };

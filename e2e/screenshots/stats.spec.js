@@ -7,7 +7,7 @@ import { captureScreen, holdRequests, LONG_COURSE_NAME } from '../support/screen
 async function openStats(openPhone, user) {
   const phone = await openPhone({ user });
   await phone.openTab('Stats');
-  await expect(phone.getByRole('button', 'Your shots')).toBeVisible();
+  await expect(phone.getByRole('heading', /^(Per round|No finished rounds yet)$/)).toBeVisible();
   return phone;
 }
 

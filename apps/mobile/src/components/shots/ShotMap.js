@@ -13,7 +13,7 @@ import { measurePropType } from './propTypes.js';
 import { RangeView } from './RangeView.js';
 import { SHOT_PANEL_WIDTH, ShotPanel } from './ShotPanel.js';
 
-const PADDING = { top: 60, right: 28, bottom: 52, left: SHOT_PANEL_WIDTH + SPACING.md };
+const PADDING = { top: 80, right: 28, bottom: 52, left: SHOT_PANEL_WIDTH + SPACING.md };
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', backgroundColor: COURSE_COLORS.surround },

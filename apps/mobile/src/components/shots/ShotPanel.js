@@ -2,7 +2,7 @@ import { measureShot } from '@pipit/domain/caddie';
 import { convertDistance } from '@pipit/domain/geometry';
 import { getShotErrorCode } from '@pipit/domain/shots';
 import { View } from 'react-native';
-import { Badge, Column, Figure, Row, Text } from '../../design-system/index.js';
+import { Badge, Column, Figure, Row, SPACING, Text } from '../../design-system/index.js';
 import { useClubsById } from '../../hooks/shots/useClubs.js';
 import { useLocation } from '../../hooks/useLocation.js';
 import { useUser } from '../../hooks/useUser.js';
@@ -14,6 +14,7 @@ import { measurePropType } from './propTypes.js';
 
 export const SHOT_PANEL_WIDTH = 156;
 
+const HINT_WIDTH = SHOT_PANEL_WIDTH - 2 * SPACING.md;
 const MAX_SHOWN_DISTANCE = 999;
 const UNIT_NAMES = { yd: 'Yards', m: 'Meters' };
 const UNSTARTED_SHOT = { distanceM: 0, elevDiffM: null };
@@ -22,8 +23,8 @@ function getHint({ step, startedAt }, isTooLong) {
   if (step === 'ready') {
     return 'Stand where you hit from and mark the start.';
   }
-  const instruction = isTooLong ? 'Start over from your ball.' : 'Walk to your ball.';
-  return `${instruction} Start marked ${formatTimestamp(startedAt)}.`;
+  const instruction = isTooLong ? 'Walk back or start over.' : 'Walk to your ball.';
+  return `${instruction}\nStarted ${formatTimestamp(startedAt)}`;
 }
 
 /** The distance from the marked start to the player, or to the marked landing. */
@@ -39,12 +40,11 @@ export function ShotPanel({ measure }) {
   const isTooLong = getShotErrorCode(shot.distanceM) === 'SHOT_TOO_LONG';
 
   return (
-    <View style={[styles.panel, { width: SHOT_PANEL_WIDTH }]}>
+    <View style={[styles.panel, { minWidth: SHOT_PANEL_WIDTH }]}>
       <View style={isDimmed && styles.dimmed}>
         <Figure
           size={84}
           color={end ? 'accent' : 'onHero'}
-          maxFontSizeMultiplier={1}
           aria-label={`Shot distance ${endPoint ? formatDistance(shot.distanceM, units) : 'unknown'}`}
         >
           {endPoint && distance <= MAX_SHOWN_DISTANCE ? distance : '–'}
@@ -59,7 +59,7 @@ export function ShotPanel({ measure }) {
         </Row>
       </View>
       {step !== 'landed' && <View style={styles.divider} />}
-      <Column gap="xs" align="flex-start">
+      <Column gap="xs" align="flex-start" style={{ width: HINT_WIDTH }}>
         {isTooLong && <Badge tone="warning" icon="warning" label="Too long" />}
         {step === 'saved' && (
           <Badge

@@ -2,14 +2,22 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useSession } from '../../context/AuthContext.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { Button, Column, Field, ListRow, Sheet } from '../../design-system/index.js';
+import {
+  Badge,
+  Button,
+  Column,
+  Field,
+  ListRow,
+  Row,
+  Sheet,
+  SPACING,
+} from '../../design-system/index.js';
 import { useClubsById } from '../../hooks/shots/useClubs.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOutbox } from '../../hooks/useOutbox.js';
 import { useUser } from '../../hooks/useUser.js';
-import { formatTime } from '../../utils/dates.js';
+import { formatDay, formatTime } from '../../utils/dates.js';
 import { formatDistance, joinDetails } from '../../utils/format.js';
-import { DateBlock } from '../common/DateBlock.js';
 import { ElevationChange } from '../holeMap/ElevationChange.js';
 import { ClubPicker } from './ClubPicker.js';
 import { DistanceFigure } from './DistanceFigure.js';
@@ -45,8 +53,7 @@ export function ShotRow({ shot }) {
     <>
       <ListRow
         title={club?.label ?? 'No club'}
-        subtitle={joinDetails(formatTime(shot.createdAt), isUnsynced && 'Saved on this phone')}
-        leading={<DateBlock date={shot.createdAt} />}
+        subtitle={joinDetails(formatDay(shot.createdAt), formatTime(shot.createdAt))}
         trailing={
           <Column align="flex-end">
             <DistanceFigure distanceM={shot.distanceM} />
@@ -56,7 +63,13 @@ export function ShotRow({ shot }) {
           </Column>
         }
         onPress={() => setIsEditing(true)}
-      />
+      >
+        {isUnsynced && (
+          <Row style={{ marginTop: SPACING.xs }}>
+            <Badge icon="phone-portrait-outline" label="Saved on this phone" />
+          </Row>
+        )}
+      </ListRow>
       {isEditing && (
         <Sheet title={`${distanceText} shot`} onClose={() => setIsEditing(false)}>
           <Field label="Club" hint="Only shots with a club count toward your club distances.">

@@ -12,14 +12,14 @@ import {
   Text,
 } from '../../design-system/index.js';
 import { useUser } from '../../hooks/useUser.js';
-import { formatCount, formatDistance, joinDetails } from '../../utils/format.js';
+import { formatCount, formatDistance } from '../../utils/format.js';
 import { clubPropType } from '../shots/propTypes.js';
 
 const MAX_SHORT_LABEL_LENGTH = 3;
 
 const useStyles = createStyleHook(({ colors }) => ({
   title: { flex: 1 },
-  cell: { width: 44 },
+  cell: { width: 50 },
   track: { height: 12, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 12, borderRadius: RADII.pill, backgroundColor: colors.text },
 }));
@@ -81,7 +81,7 @@ export function ClubTable({ clubs }) {
     <Card gap="md">
       <Row>
         <Text variant="bodyStrong" role="heading" style={styles.title}>
-          {joinDetails('Club distances', units)}
+          {`Club distances\u00A0·\u00A0${units}`}
         </Text>
         {['Avg', 'Max', 'Shots'].map((heading) => (
           <Cell key={heading} variant="caption" aria-hidden>
@@ -91,7 +91,7 @@ export function ClubTable({ clubs }) {
       </Row>
       {clubs.map((club) => (
         <Row key={club.id} accessible aria-label={describeClub(club, units)}>
-          <Column style={{ width: hasShortLabels ? 44 : 80 }}>
+          <Column style={{ width: hasShortLabels ? 44 : 84 }}>
             <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} numberOfLines={2}>
               {club.label}
             </Text>

@@ -1,7 +1,8 @@
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import PropTypes from 'prop-types';
-import { ChipGroup, Column, Row } from '../../design-system/index.js';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ChipGroup, Column, Row, SPACING } from '../../design-system/index.js';
 import { DateField } from '../common/DateField.js';
 import { filterPropType } from './propTypes.js';
 
@@ -13,21 +14,33 @@ const PERIOD_OPTIONS = [
   { value: 'custom', label: 'Custom' },
 ];
 
-const DATE_FIELD_STYLE = { flexGrow: 1, minWidth: 150 };
+const styles = StyleSheet.create({
+  periods: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  periodsContent: { paddingHorizontal: SPACING.lg },
+  dateField: { flexGrow: 1, minWidth: 240 },
+});
 
 /** The period of `filter`. Moving one end of a custom period past the other moves both. */
 export function PeriodFilter({ filter: { period, customStart, customEnd }, onChange }) {
   return (
     <Column gap="sm">
-      <ChipGroup
-        label="Period"
-        options={PERIOD_OPTIONS}
-        value={period}
-        onChange={(value) => onChange({ period: value })}
-      />
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.periods}
+        contentContainerStyle={styles.periodsContent}
+      >
+        <ChipGroup
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={(value) => onChange({ period: value })}
+        />
+      </ScrollView>
       {period === 'custom' && (
         <Row gap="sm" canWrap>
-          <Column style={DATE_FIELD_STYLE}>
+          <Column style={styles.dateField}>
             <DateField
               label="From"
               value={customStart}
@@ -36,7 +49,7 @@ export function PeriodFilter({ filter: { period, customStart, customEnd }, onCha
               }
             />
           </Column>
-          <Column style={DATE_FIELD_STYLE}>
+          <Column style={styles.dateField}>
             <DateField
               label="To"
               value={customEnd}

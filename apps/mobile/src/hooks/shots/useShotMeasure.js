@@ -32,7 +32,7 @@ function useMarkAction(markPosition) {
       !store.getState().isWeak ||
       (await askConfirmation({
         title: 'Mark with weak GPS?',
-        message: 'The distance may be well off. A few seconds under open sky usually helps.',
+        message: 'The distance may be wrong. A few seconds under open sky usually helps.',
         confirmLabel: 'Mark anyway',
       }));
     if (isConfirmed) {
@@ -51,6 +51,7 @@ function useMarkAction(markPosition) {
 export function useShotMeasure(routeRoundId) {
   const { roundStore, shots } = useSession();
   const { draftStore, shotStore } = shots;
+  const { askConfirmation } = useFeedback();
   const draft = useStore(draftStore.store, (state) => state.draft);
   const [lastDraft, setLastDraft] = useState(null);
   const savedShot = useStore(shotStore.store, (state) => state.itemsById[lastDraft?.id]);
@@ -66,9 +67,17 @@ export function useShotMeasure(routeRoundId) {
     setLastDraft(draft);
     return draftStore.saveDraft({ roundId: round?.id, clubId, elevDiffM });
   });
-  const discarding = useAction(() => {
-    setLastDraft(null);
-    return draftStore.discardDraft();
+  const discarding = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: 'Start over?',
+      message: 'The start you marked will be lost.',
+      confirmLabel: 'Discard this shot',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      setLastDraft(null);
+      await draftStore.discardDraft();
+    }
   });
 
   return {

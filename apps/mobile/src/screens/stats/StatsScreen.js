@@ -28,6 +28,12 @@ const HOLE_COUNT_OPTIONS = [
   { value: 9, label: '9 holes' },
 ];
 
+const SHOT_LINKS = [
+  { route: 'ShotMeasure', icon: 'locate-outline', title: 'Measure a shot' },
+  { route: 'Shots', icon: 'list-outline', title: 'Your shots' },
+  { route: 'ClubBag', icon: 'golf-outline', title: 'Club bag' },
+];
+
 function createInitialFilter() {
   return {
     ...NO_FILTER,
@@ -92,18 +98,6 @@ export function StatsScreen() {
           {stats.trend.length > 0 && <RoundStats stats={stats} />}
           {stats.clubs.length > 0 && <ClubTable clubs={stats.clubs} />}
           {stats.trend.length === 0 && emptyState}
-          <ListGroup>
-            <ListRow
-              icon="locate-outline"
-              title="Measure a shot"
-              onPress={() => navigation.navigate('ShotMeasure')}
-            />
-            <ListRow
-              icon="list-outline"
-              title="Your shots"
-              onPress={() => navigation.navigate('Shots')}
-            />
-          </ListGroup>
         </>
       ) : (
         <QueryFallback query={query} errorTitle="Can't load your stats">
@@ -114,6 +108,11 @@ export function StatsScreen() {
           </Column>
         </QueryFallback>
       )}
+      <ListGroup>
+        {SHOT_LINKS.map(({ route, ...row }) => (
+          <ListRow key={route} {...row} onPress={() => navigation.navigate(route)} />
+        ))}
+      </ListGroup>
     </Screen>
   );
 }
