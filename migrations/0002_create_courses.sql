@@ -59,7 +59,7 @@ COMMENT ON COLUMN course_holes.line IS '[{ lat, lng }] from the back tee to the 
 COMMENT ON COLUMN course_holes.video_path IS 'Flyover file, relative to MEDIA_DIRECTORY';
 
 CREATE TABLE incomplete_courses (
-  source_key text PRIMARY KEY,
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   summary json NOT NULL,
   draft json NOT NULL
 );

@@ -34,11 +34,13 @@ async function readPlan() {
   const files = [];
   for (const fileName of program.args) {
     console.error(`Reading ${fileName}`);
-    files.push(
-      await attributeErrorsToFile(fileName, () =>
-        readCourseFile(resolveCallerPath(fileName), options),
-      ),
+    const file = await attributeErrorsToFile(fileName, () =>
+      readCourseFile(resolveCallerPath(fileName), options),
     );
+    if (file.duplicateCount > 0) {
+      console.error(`Left out ${file.duplicateCount} repeated entries`);
+    }
+    files.push(file);
   }
   return planImport(files);
 }

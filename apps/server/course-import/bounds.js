@@ -40,3 +40,24 @@ export function createSpatialIndex(items, getBounds = (item) => item.bounds) {
     searchPoint: (point, marginM) => searchBounds(calculateBounds([point]), marginM),
   };
 }
+
+/** Returns the groups of `items` connected by pairs within `maxGapM` for which `isLinked(a, b)`. */
+export function findClusters(items, maxGapM, isLinked = () => true) {
+  const index = createSpatialIndex(items);
+  const remainingItems = new Set(items);
+  const clusters = [];
+
+  for (const firstItem of remainingItems) {
+    remainingItems.delete(firstItem);
+    const cluster = [firstItem];
+    for (const item of cluster) {
+      const neighbors = index
+        .searchBounds(item.bounds, maxGapM)
+        .filter((other) => remainingItems.has(other) && isLinked(item, other));
+      neighbors.forEach((neighbor) => remainingItems.delete(neighbor));
+      cluster.push(...neighbors);
+    }
+    clusters.push(cluster);
+  }
+  return clusters;
+}

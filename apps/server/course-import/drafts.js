@@ -2,11 +2,10 @@ import findTimeZone from '@photostructure/tz-lookup';
 import { createTextSchema, latitudeSchema, longitudeSchema, sumBy } from '@pipit/domain/common';
 import { DEFAULT_TEE_SET, MAX_COURSE_NAME_LENGTH } from '@pipit/domain/courses';
 import { z } from 'zod';
-import { normalizeName } from './names.js';
 
 export const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
 
-const CATALOG_ENTRY_FIELDS = { hasMap: false, teeSets: [DEFAULT_TEE_SET], holes: [], outlines: [] };
+const DEFAULT_TEE_SETS = [DEFAULT_TEE_SET];
 
 const identitySchema = z.object({
   name: createTextSchema(MAX_COURSE_NAME_LENGTH),
@@ -19,26 +18,21 @@ const identitySchema = z.object({
  * Returns a draft: a course as a file describes it. Its pars can be null, and without `holes` it
  * is a catalog entry.
  */
-export function buildDraft({
-  name,
-  town = null,
-  lat,
-  lng,
-  osmId = null,
-  attribution = null,
-  ...layout
-}) {
+export function buildDraft(fields) {
   return {
     id: null,
-    name,
-    town,
-    lat,
-    lng,
-    osmId,
-    attribution,
-    corrections: null,
-    ...CATALOG_ENTRY_FIELDS,
-    ...layout,
+    name: fields.name,
+    town: fields.town ?? null,
+    lat: fields.lat,
+    lng: fields.lng,
+    osmId: fields.osmId ?? null,
+    attribution: fields.attribution ?? null,
+    corrections: fields.corrections ?? null,
+    hasMap: fields.hasMap ?? false,
+    hasCheckin: false,
+    teeSets: fields.teeSets ?? DEFAULT_TEE_SETS,
+    holes: fields.holes ?? [],
+    outlines: fields.outlines ?? [],
   };
 }
 
@@ -48,11 +42,6 @@ export function describeInvalidIdentity(draft) {
   return issue
     ? `${issue.path[0]} ${JSON.stringify(draft[issue.path[0]])}: ${issue.message}`
     : null;
-}
-
-/** Returns a key that is equal for drafts with one name at one position, to about 100 m. */
-export function buildSourceKey({ name, lat, lng }) {
-  return `${normalizeName(name)} ${lat.toFixed(3)} ${lng.toFixed(3)}`;
 }
 
 export function formatHoleNumbers(numbers) {
@@ -80,7 +69,7 @@ export function convertDraftToCourse(draft) {
     par: sumBy(holes, (hole) => hole.par) || null,
     hasMap,
     hasVideo: false,
-    hasCheckin: draft.hasCheckin ?? false,
+    hasCheckin: draft.hasCheckin,
     timeZone: findTimeZone(lat, lng),
     attribution,
     teeSets,

@@ -111,3 +111,18 @@ export function matchCourses(drafts, knownCourses) {
 export function isDowngrade(draft, course) {
   return (course.hasMap && !draft.hasMap) || draft.holes.length < course.holes.length;
 }
+
+/** Returns `drafts` without each catalog entry that repeats the name of an earlier one on its site. */
+export function removeDuplicateEntries(drafts) {
+  const keptDraftsByKey = new Map();
+  return drafts.filter((draft) => {
+    // The one-degree cell keeps each list short when many entries share a generic name.
+    const key = [normalizeName(draft.name), Math.floor(draft.lat), Math.floor(draft.lng)].join();
+    const keptDrafts = keptDraftsByKey.get(key) ?? [];
+    if (draft.holes.length === 0 && keptDrafts.some((kept) => isOnSite(kept, draft))) {
+      return false;
+    }
+    keptDraftsByKey.set(key, keptDrafts.concat(draft));
+    return true;
+  });
+}

@@ -11,7 +11,7 @@ import {
   deleteIncompleteCourses,
   getIncompleteDraft,
   listIncompleteCourses,
-  saveIncompleteDraft,
+  addIncompleteDraft,
 } from './courses.importIncomplete.service.js';
 import {
   fillMissingTowns,
@@ -71,7 +71,7 @@ async function replaceIncompleteCourses(dependencies, drafts) {
   const matches = matchCourses(playableDrafts, await listIncompleteCourses(dependencies));
   await deleteIncompleteCourses(
     dependencies,
-    [...matches.values()].map((course) => course.sourceKey),
+    [...matches.values()].map((course) => course.incompleteId),
   );
 
   return drafts.map((draft) =>
@@ -92,7 +92,7 @@ async function saveOutcomes(dependencies, outcomes, reportProgress) {
     reportProgress?.(start + batch.length, drafts.length);
   }
   for (const draft of selectDrafts(outcomes, 'incomplete')) {
-    await saveIncompleteDraft(dependencies, draft);
+    await addIncompleteDraft(dependencies, draft);
   }
   await fillMissingTowns(dependencies, selectDrafts(outcomes, 'kept'));
   return outcomes;
@@ -114,7 +114,7 @@ async function findStoredScorecardCourses(dependencies, scorecard) {
   const namedCourses = await listCoursesNamed(dependencies, scorecard.name);
   const courses = findScorecardCourses(scorecard, [...incompleteCourses, ...namedCourses]);
   const matches = matchCourses(
-    courses.filter((course) => !course.sourceKey),
+    courses.filter((course) => !course.incompleteId),
     incompleteCourses,
   );
   return [...new Set(courses.map((course) => matches.get(course) ?? course))];
@@ -133,8 +133,8 @@ async function importScorecard(dependencies, scorecard) {
   }
 
   const { corrections } = scorecard;
-  if (course.sourceKey) {
-    const draft = await getIncompleteDraft(dependencies, course.sourceKey);
+  if (course.incompleteId) {
+    const draft = await getIncompleteDraft(dependencies, course.incompleteId);
     return importDrafts(dependencies, [{ ...draft, corrections }]);
   }
   const draft = { ...(await getCourse(dependencies, null, course.id)), corrections };

@@ -1,7 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import { buildSourceKey, describeInvalidIdentity } from '../drafts.js';
-import { parseCatalogRow } from './catalogCsv.js';
+import { describeInvalidIdentity } from '../drafts.js';
+import { removeDuplicateEntries } from '../matching.js';
+import { parseCatalogRows } from './catalogCsv.js';
 import { parseCsvTable } from './csvTable.js';
 import { parseFeatureCollection } from './geojson.js';
 import { parseOsmXml, parseOverpassJson } from './osm.js';
@@ -44,7 +45,7 @@ function parseCsv(text) {
     return { scorecards: parseScorecardRows(rows) };
   }
   if (hasColumns('lat', 'lng')) {
-    return { results: rows.map(parseCatalogRow) };
+    return { results: parseCatalogRows(rows) };
   }
   throw new Error(
     'has neither the "latitude" and "longitude" columns of a catalog nor the "hole" and "par" or "tee" columns of a scorecard',
@@ -63,8 +64,8 @@ function parseByFormat(text, defaultName) {
 }
 
 /**
- * Returns `{ drafts, scorecards, skippedCourses }` for the `text` of a course file in any supported
- * format. `name` names an unnamed facility, and `attribution` replaces the file's credit.
+ * Returns `{ drafts, scorecards, skippedCourses, duplicateCount }` for the `text` of a course file
+ * in any format. `name` names an unnamed facility, and `attribution` replaces the file's credit.
  */
 export function parseCourseText(text, { name, attribution } = {}) {
   const { results = [], scorecards = [] } = parseByFormat(text, name);
@@ -72,17 +73,19 @@ export function parseCourseText(text, { name, attribution } = {}) {
     throw new Error('contains no golf course');
   }
 
-  const draftsByKey = new Map();
+  const validDrafts = [];
   const skippedCourses = [];
   for (const result of results) {
     const reason = result.reason ?? describeInvalidIdentity(result);
     if (reason) {
       skippedCourses.push({ name: result.name, reason });
     } else {
-      draftsByKey.set(buildSourceKey(result), attribution ? { ...result, attribution } : result);
+      validDrafts.push(attribution ? { ...result, attribution } : result);
     }
   }
-  return { drafts: [...draftsByKey.values()], scorecards, skippedCourses };
+
+  const drafts = removeDuplicateEntries(validDrafts);
+  return { drafts, scorecards, skippedCourses, duplicateCount: validDrafts.length - drafts.length };
 }
 
 async function readText(filePath) {

@@ -4,6 +4,7 @@ import { normalizeName } from '../names.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_ROW_LENGTH = 100_000;
+const SUBTOTAL_PATTERN = /^(out|in|totals?)$/i;
 
 /** The accepted headings of each column, as `normalizeName` spells them. An earlier one wins. */
 const COLUMN_HEADINGS = {
@@ -64,7 +65,7 @@ function findHeader(text) {
 
 /** Returns the number in a CSV cell, with a decimal point or comma, or NaN. */
 export function parseDecimal(cell) {
-  const text = cell.replace('−', '-').replace(',', '.');
+  const text = cell.normalize('NFKC').replace('−', '-').replace(',', '.');
   return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
 }
 
@@ -89,7 +90,9 @@ export function parseCsvTable(text) {
       .map(([column, index]) => [column, cells[index]?.replaceAll(/\s+/g, ' ').trim()])
       .filter(([, value]) => value);
     const isRepeatedHeader = columns.every(([, index]) => cells[index] === headings[index]);
-    return isRepeatedHeader ? null : { lineNumber: lines, ...Object.fromEntries(values) };
+    const row = Object.fromEntries([['lineNumber', lines], ...values]);
+    const isSubtotal = [row.name, row.hole].some((value) => SUBTOTAL_PATTERN.test(value));
+    return isRepeatedHeader || isSubtotal ? null : row;
   }
 
   const rows = parse(text, {

@@ -6,7 +6,6 @@ import { parseDecimal } from './csvTable.js';
 
 const METERS_PER_YARD = 0.9144;
 const MAX_TEE_NAME_LENGTH = 30;
-const SUBTOTAL_PATTERN = /^(out|in|totals?)$/i;
 
 function createNumberCellSchema(schema) {
   return z
@@ -131,7 +130,7 @@ function buildScorecard(rows) {
  */
 export function parseScorecardRows(tableRows) {
   const rows = [];
-  for (const row of tableRows.filter(({ name, hole }) => !SUBTOTAL_PATTERN.test(hole ?? name))) {
+  for (const row of tableRows) {
     const previousRow = rows.at(-1);
     const isContinuation = previousRow && (!row.name || row.name === previousRow.name);
     rows.push(

@@ -1,5 +1,11 @@
 import { calculateDistanceM } from '@pipit/domain/geometry';
-import { calculateBounds, createSpatialIndex, getBoundsCenter, isInsideBounds } from '../bounds.js';
+import {
+  calculateBounds,
+  createSpatialIndex,
+  findClusters,
+  getBoundsCenter,
+  isInsideBounds,
+} from '../bounds.js';
 import { findNearest, isInsideRings } from '../geometry.js';
 import { containsName, normalizeName } from '../names.js';
 
@@ -23,27 +29,6 @@ function listCorners({ bounds }) {
     { lat: bounds.minY, lng: bounds.minX },
     { lat: bounds.maxY, lng: bounds.maxX },
   ];
-}
-
-/** Returns the groups of `items` that chains of nearby pairs connect, where `isLinked(a, b)`. */
-function findClusters(items, isLinked = () => true) {
-  const index = createSpatialIndex(items);
-  const remainingItems = new Set(items);
-  const clusters = [];
-
-  for (const firstItem of remainingItems) {
-    remainingItems.delete(firstItem);
-    const cluster = [firstItem];
-    for (const item of cluster) {
-      const neighbors = index
-        .searchBounds(item.bounds, MAX_GAP_M)
-        .filter((other) => remainingItems.has(other) && isLinked(item, other));
-      neighbors.forEach((neighbor) => remainingItems.delete(neighbor));
-      cluster.push(...neighbors);
-    }
-    clusters.push(cluster);
-  }
-  return clusters;
 }
 
 /** A facility can be mapped as several boundaries with one name, or as a boundary and a point. */
@@ -147,7 +132,7 @@ function findAdjacentFacility(holes, facilityIndex, holesByFacility) {
 /** Returns each named facility with its `holes`, and an unnamed one for each other group of holes. */
 export function groupHolesByFacility(holes, holeIndex, mappedFacilities) {
   const namedFacilities = mappedFacilities.filter((facility) => facility.name);
-  const facilities = findClusters(namedFacilities, isSameFacility).map(mergeFacilities);
+  const facilities = findClusters(namedFacilities, MAX_GAP_M, isSameFacility).map(mergeFacilities);
   const facilityIndex = createSpatialIndex(facilities);
 
   const enclosingFacilities = new Map(
@@ -160,7 +145,7 @@ export function groupHolesByFacility(holes, holeIndex, mappedFacilities) {
 
   const unenclosedHoles = holesByFacility.get(null) ?? [];
   holesByFacility.delete(null);
-  for (const cluster of findClusters(unenclosedHoles)) {
+  for (const cluster of findClusters(unenclosedHoles, MAX_GAP_M)) {
     const facility = findAdjacentFacility(cluster, facilityIndex, holesByFacility);
     holesByFacility.set(facility, [...(holesByFacility.get(facility) ?? []), ...cluster]);
   }

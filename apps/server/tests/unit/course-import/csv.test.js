@@ -12,6 +12,8 @@ describe('a CSV catalog', () => {
     ],
     ['tabs', 'name\tnotes\ttown\tlat\tlng\nOtter Creek\t\tMillbrook\t50.5\t-8.25'],
     ['other headings', 'LON, Lat ,"Course Name",CITY\r\n-8.25, 50.5 ,"Otter Creek",Millbrook\r\n'],
+    ['a total row', 'name,town,lat,lng\nOtter Creek,Millbrook,50.5,-8.25\nTotal,,50.5,-8.25'],
+    ['full-width digits', 'name,town,lat,lng\nOtter Creek,Millbrook,５０．５,－８．２５'],
     ['empty rows', '\nname,town,lat,lng\n\n,,,\nOtter Creek,Millbrook,50.5,-8.25\n,,,\n'],
     ['a title row', 'Courses, by name\n\nname;town;lat;lng\nOtter Creek;Millbrook;50.5;-8.25'],
     [
@@ -46,6 +48,7 @@ describe('a CSV catalog', () => {
 
   test.each([
     ['no coordinates', 'name,town\nOtter Creek,Millbrook', '"latitude" and "longitude"'],
+    ['no valid row', 'name,lat,lng\nOtter Creek,465000,5590000', 'has no valid row'],
     ['a cut last row', 'name,lat,lng\nBadger Run,1,1\nOtter Creek,5', 'is truncated'],
     ['unquoted decimal commas', 'name,lat,lng\nOtter Creek,50,5,8,25', 'line 2 has 5 cells'],
   ])('is refused with %s', (description, text, message) => {
