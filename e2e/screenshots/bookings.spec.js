@@ -1,4 +1,5 @@
 import { getSampleDate, SAMPLE_TIME_ZONE } from '@pipit/dev/standIns/fakeBookingProvider.js';
+import { API_VERSION_HEADER } from '@pipit/domain/common';
 import { createDatabase } from '@pipit/server/lib/database.js';
 import { enableCheckin } from '@pipit/server/services/checkins.keys.service.js';
 import { createBooking } from '@pipit/server/tests/integration/bookings/factories.js';
@@ -78,6 +79,23 @@ test('a partner account', async ({ openPhone }) => {
   await captureWithText(phone, 'Link again', 'bookings/link-expired');
   await phone.pressButton('Unlink account');
   await captureScreen(phone, 'bookings/unlink');
+});
+
+test('a tee time cancelled on its day', async ({ openPhone }) => {
+  const user = await registerReturningUser();
+  const booking = await bookSampleCourse(user, 'heronLakesId');
+  const phone = await openPhone({ user });
+  // A provider can cancel only before the tee time, so a real cancellation depends on the hour.
+  await phone.page.route('**/bookings', (route) =>
+    route.fulfill({
+      headers: { [API_VERSION_HEADER]: '1' },
+      json: { items: [{ ...booking, status: 'cancelled', pass: null }] },
+    }),
+  );
+  await phone.restartApp();
+  await captureWithText(phone, /was cancelled/, 'bookings/home-cancelled');
+  await phone.pressButton(/^Check in/);
+  await captureWithText(phone, 'Your tee time was cancelled', 'checkin/cancelled');
 });
 
 test('a pass on its day', async ({ openPhone }) => {

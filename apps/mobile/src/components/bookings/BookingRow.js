@@ -21,8 +21,9 @@ const CLOCK_DIGITS_PATTERN = /\d{1,2}\D\d{2}/;
 
 const useStyles = createStyleHook(({ colors }) => ({
   teeTime: {
-    minWidth: 88,
-    paddingRight: SPACING.md,
+    // Fits "12:48" at the largest text size, so the dividers of all rows line up.
+    minWidth: 96,
+    marginLeft: -SPACING.lg,
     borderRightColor: colors.border,
     borderRightWidth: 1,
   },
@@ -48,20 +49,21 @@ export function BookingRow({ booking, now, onPress }) {
   const badge = renderBadge(booking, isUnsynced);
   const time = formatTime(booking.teeTime, booking.timeZone);
   const digits = time.match(CLOCK_DIGITS_PATTERN)?.[0] ?? time;
+  const dayPeriod = time.replace(digits, '').trim();
 
   const teeTime = (
     <Column align="center" style={styles.teeTime}>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {formatShortDate(booking.teeTime, booking.timeZone)}
       </Text>
-      <Row align="baseline">
-        <Figure size={28} style={booking.status === 'cancelled' && styles.cancelledTime}>
-          {digits}
-        </Figure>
+      <Figure size={28} style={booking.status === 'cancelled' && styles.cancelledTime}>
+        {digits}
+      </Figure>
+      {Boolean(dayPeriod) && (
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {time.replace(digits, '')}
+          {dayPeriod}
         </Text>
-      </Row>
+      )}
     </Column>
   );
 

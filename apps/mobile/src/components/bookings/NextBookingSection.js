@@ -1,56 +1,43 @@
-import { getPassStatus, selectNextBooking } from '@pipit/domain/bookings';
+import { selectNextBooking } from '@pipit/domain/bookings';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, Section, SPACING } from '../../design-system/index.js';
-import { useBookedCourses } from '../../hooks/bookings/useBookedCourses.js';
-import { useBookingActions } from '../../hooks/bookings/useBookingActions.js';
-import { useBookings } from '../../hooks/bookings/useBookings.js';
-import { useCurrentTime } from '../../hooks/bookings/useCurrentTime.js';
-import { usePartnerRefresh } from '../../hooks/bookings/usePartnerLink.js';
-import { BookingRow } from './BookingRow.js';
+import { useSession } from '../../context/AuthContext.js';
+import { Banner, Section } from '../../design-system/index.js';
+import { deleteBooking } from '../../hooks/bookings/bookingSync.js';
+import { useUpcomingBookings } from '../../hooks/bookings/useUpcomingBookings.js';
+import { useAction } from '../../hooks/useAction.js';
+import { formatShortDate } from './bookingText.js';
+import { NextBookingCard } from './NextBookingCard.js';
 
-const styles = StyleSheet.create({
-  footer: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
-});
-
-/** Shows the next booking on Home, and keeps the bookings and their courses stored on the phone. */
+/** Shows cancellations and the next booking on Home, and keeps bookings and their courses stored. */
 export function NextBookingSection() {
   const navigation = useNavigation();
-  const now = useCurrentTime();
-  const bookings = useBookings().data ?? [];
-  const showActions = useBookingActions();
-  usePartnerRefresh();
-  useBookedCourses(bookings);
+  const { outbox } = useSession();
+  const { bookings, now } = useUpcomingBookings();
+  const dismissal = useAction((booking) => deleteBooking(outbox, booking));
 
-  const booking = selectNextBooking(bookings, now);
-  if (!booking) {
-    return null;
-  }
+  const cancelledBookings = bookings.filter((booking) => booking.status === 'cancelled');
+  const nextBooking = selectNextBooking(bookings, now);
 
-  const passStatus = getPassStatus(booking, now);
   return (
-    <Section
-      title="Next tee time"
-      actionLabel="All tee times"
-      onAction={() => navigation.navigate('Bookings')}
-    >
-      <Card isPadded={false}>
-        <BookingRow booking={booking} now={now} onPress={() => showActions(booking)} />
-        {passStatus === 'valid' && (
-          <Button
-            label="Check in"
-            icon="barcode-outline"
-            variant="secondary"
-            style={styles.footer}
-            onPress={() => navigation.navigate('CheckIn', { bookingId: booking.id })}
-          />
-        )}
-        {passStatus === 'checkedIn' && (
-          <View style={styles.footer}>
-            <Banner tone="success" icon="checkmark-circle" message="You're checked in" />
-          </View>
-        )}
-      </Card>
-    </Section>
+    <>
+      {cancelledBookings.map((booking) => (
+        <Banner
+          key={booking.id}
+          tone="warning"
+          message={`Your ${formatShortDate(booking.teeTime, booking.timeZone)} tee time at ${booking.courseName} was cancelled.`}
+          actionLabel="OK"
+          onAction={() => dismissal.run(booking)}
+        />
+      ))}
+      {nextBooking && (
+        <Section
+          title="Next tee time"
+          actionLabel="All tee times"
+          onAction={() => navigation.navigate('Bookings')}
+        >
+          <NextBookingCard booking={nextBooking} now={now} />
+        </Section>
+      )}
+    </>
   );
 }

@@ -30,7 +30,7 @@ export function PartnerNotice({ refresh }) {
     }
     return (
       link.skippedCount > 0 && {
-        message: `We couldn't find the course for ${formatCount(link.skippedCount, `${providerName} booking`)}. Add what's missing yourself.`,
+        message: `We couldn't find the course for ${formatCount(link.skippedCount, `${providerName} booking`)}. You can add a tee time yourself.`,
       }
     );
   }

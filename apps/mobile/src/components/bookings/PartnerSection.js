@@ -60,7 +60,7 @@ export function PartnerSection({ isRefreshing, onRefresh }) {
           <ListRow
             icon="link"
             title={`Link ${providerName}`}
-            subtitle="Your bookings appear here by themselves"
+            subtitle="Bring in your bookings"
             onPress={() => navigation.navigate('PartnerLink')}
           />
         </ListGroup>

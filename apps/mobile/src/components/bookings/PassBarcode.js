@@ -10,7 +10,7 @@ const BACKGROUND_COLOR = '#FFFFFF';
 /** The 123 modules of 16 digits in Code 128 set C, and a quiet zone of 10 modules on each side. */
 const MODULE_COUNT = 143;
 const MAX_MODULE_WIDTH = 3;
-const BAR_HEIGHT = 96;
+const BAR_HEIGHT = 112;
 
 /** The screen margin and the padding of the pass, on both sides. */
 const HORIZONTAL_INSET = 4 * SPACING.lg;
@@ -51,7 +51,7 @@ export function PassBarcode({ barcode }) {
         lineColor={BAR_COLOR}
         backgroundColor={BACKGROUND_COLOR}
       />
-      <Figure size={22} style={styles.digits}>
+      <Figure size={20} style={styles.digits}>
         {barcode.match(/\d{4}/g).join(' ')}
       </Figure>
     </Column>

@@ -67,7 +67,7 @@ export function PassCard({ booking, children }) {
               <Text variant="caption" color="onHeroSecondary">
                 {label}
               </Text>
-              <Figure size={30} color="onHero">
+              <Figure size={27} color="onHero">
                 {value}
               </Figure>
             </Column>

@@ -29,8 +29,8 @@ export function UnscannedPass({ booking, isToday }) {
       </PassCard>
       <Text color="textSecondary" align="center">
         {isToday
-          ? `Show this at the front desk to check in and earn ${CHECKIN_POINTS} points.`
-          : `Show this on the day to earn ${CHECKIN_POINTS} points. It works without signal.`}
+          ? `Show this at the front desk to earn ${CHECKIN_POINTS} points.`
+          : `Show this on the day to earn ${CHECKIN_POINTS} points.\nIt works without signal.`}
       </Text>
       {isToday && !isOnline && (
         <Banner

@@ -12,11 +12,12 @@ function listChoices(booking, now) {
   }
 
   const isToday = countDaysUntil(booking, now) === 0;
+  const isUnplayed = booking.roundIds.length === 0;
   const canCheckIn = isToday && !booking.pass?.checkedInAt;
   return [
     booking.hasCheckin && { value: 'checkIn', label: canCheckIn ? 'Check in' : 'View pass' },
-    isToday && booking.roundIds.length === 0 && { value: 'start', label: 'Start round' },
-    !booking.externalRef && { value: 'edit', label: 'Edit or delete' },
+    isUnplayed && isToday && { value: 'start', label: 'Start round' },
+    isUnplayed && !booking.externalRef && { value: 'edit', label: 'Edit or delete' },
   ]
     .filter(Boolean)
     .map((choice, index) => (index === 0 ? { ...choice, variant: 'primary' } : choice));

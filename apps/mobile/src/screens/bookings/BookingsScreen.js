@@ -1,4 +1,3 @@
-import { countDaysUntil } from '@pipit/domain/bookings';
 import { useNavigation } from '@react-navigation/native';
 import { BookingRow } from '../../components/bookings/BookingRow.js';
 import { PartnerNotice } from '../../components/bookings/PartnerNotice.js';
@@ -14,20 +13,13 @@ import {
   SPACING,
   StateView,
 } from '../../design-system/index.js';
-import { useBookedCourses } from '../../hooks/bookings/useBookedCourses.js';
 import { useBookingActions } from '../../hooks/bookings/useBookingActions.js';
-import { useBookings } from '../../hooks/bookings/useBookings.js';
-import { useCurrentTime } from '../../hooks/bookings/useCurrentTime.js';
-import { usePartnerRefresh } from '../../hooks/bookings/usePartnerLink.js';
+import { useUpcomingBookings } from '../../hooks/bookings/useUpcomingBookings.js';
 
 export function BookingsScreen() {
   const navigation = useNavigation();
-  const now = useCurrentTime();
-  const query = useBookings();
-  const refresh = usePartnerRefresh();
+  const { bookings, now, query, refresh } = useUpcomingBookings();
   const showActions = useBookingActions();
-  const bookings = (query.data ?? []).filter((booking) => countDaysUntil(booking, now) >= 0);
-  useBookedCourses(bookings);
 
   const handleRefresh = () =>
     Promise.all([query.refetch(), refresh.isEnabled && refresh.refetch()]);

@@ -7,9 +7,11 @@ import { QueryFallback } from '../../components/common/QueryFallback.js';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner.js';
 import { Button, Header, RADII, Screen, Skeleton } from '../../design-system/index.js';
 import { useCheckin } from '../../hooks/bookings/useCheckin.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 
 export function CheckInScreen() {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { query, booking, status, nextBooking } = useCheckin(useRoute().params?.bookingId);
 
   function renderContent() {
@@ -36,7 +38,10 @@ export function CheckInScreen() {
     );
   }
 
-  const footer = status === 'checkedIn' && booking.roundIds.length === 0 && (
+  // A phone that cannot reach the server does not learn of the scan.
+  const mayBeCheckedIn =
+    status === 'checkedIn' || (status === 'valid' && (!isOnline || Boolean(query.error)));
+  const footer = mayBeCheckedIn && booking.roundIds.length === 0 && (
     <Button
       label="Start round"
       isFlexible
