@@ -13,6 +13,7 @@ CREATE TABLE chat_messages (
 );
 
 CREATE INDEX chat_messages_user_id_index ON chat_messages (user_id);
+CREATE INDEX chat_messages_tombstones_index ON chat_messages (event_id) WHERE text IS NULL;
 
 COMMENT ON COLUMN chat_messages.sequence_number IS 'Counts from 1 in each event, in commit order and without gaps';
 COMMENT ON COLUMN chat_messages.role IS 'The author''s role when the message was sent';

@@ -1,6 +1,7 @@
-import { getChatVersion } from '../services/chat.service.js';
+import { getChatCounts } from '../services/chat.service.js';
 import { getStandings } from '../services/events.leaderboard.service.js';
 import { getMemberIds } from '../services/events.members.service.js';
+import { createChatTracker } from './chatTracker.js';
 import { getEventRoom, getUserRoom, listLocalSockets } from './rooms.js';
 import { throttleTask } from './throttle.js';
 
@@ -8,17 +9,17 @@ const LEADERBOARD_INTERVAL_MS = 1000;
 
 /**
  * Returns the sender of one event's updates to the sockets of this process. `standings` and
- * `chatVersion` are the state at which its first socket joined.
+ * `chatCounts` are the state at which its first socket joined.
  */
-export function createEventChannel(io, dependencies, { standings: initialStandings, chatVersion }) {
+export function createEventChannel(io, dependencies, { standings: initialStandings, chatCounts }) {
   const eventId = initialStandings.event.id;
   const room = getEventRoom(eventId);
   const roomSockets = io.local.to(room);
   const isEmpty = () => !io.sockets.adapter.rooms.has(room);
   const pendingScoreUpdates = [];
+  const chatTracker = createChatTracker(chatCounts);
   let emittedVersion = initialStandings.version;
   let checkedRevision = initialStandings.event.revision;
-  let expectedChatVersion = chatVersion;
 
   /** Announces a change of the event, and unsubscribes the users who are no longer members. */
   async function applyRevision(revision) {
@@ -71,7 +72,9 @@ export function createEventChannel(io, dependencies, { standings: initialStandin
 
   async function emitChat({ name, payload, audience: { revision, excludedUserIds } }) {
     await applyRevision(revision);
-    expectedChatVersion += 1;
+    if (name === 'chat:message') {
+      chatTracker.recordMessage(payload);
+    }
     roomSockets.except(excludedUserIds.map(getUserRoom)).emit(name, payload);
   }
 
@@ -83,11 +86,9 @@ export function createEventChannel(io, dependencies, { standings: initialStandin
       requestStandings();
     }
 
-    const storedChatVersion = await getChatVersion(dependencies, eventId);
-    if (storedChatVersion > expectedChatVersion) {
+    if (chatTracker.detectMissedChange(await getChatCounts(dependencies, eventId))) {
       roomSockets.emit('chat:refetch', { eventId });
     }
-    expectedChatVersion = storedChatVersion;
   }
 
   return {
@@ -97,13 +98,10 @@ export function createEventChannel(io, dependencies, { standings: initialStandin
     isEmpty,
 
     /** Subscribes the `socket` of a member, and sends it the `standings` read for that member. */
-    addSocket(socket, { version, event, rows }) {
+    addSocket(socket, { version, rows }) {
       socket.join(room);
       socket.emit('leaderboard', { eventId, rows });
-      // The channel moved on during that read, so the socket missed an update or its own removal.
-      if (event.revision < checkedRevision) {
-        checkedRevision = event.revision;
-      }
+      // The socket missed an update that was emitted during that read.
       if (version < emittedVersion) {
         emittedVersion = version;
         requestStandings();

@@ -2,8 +2,9 @@ import { eventIdSchema, membershipSchema, newMessageSchema } from '@pipit/domain
 import { convertToApiError } from '../lib/errorConversion.js';
 import { RateLimitError } from '../lib/errors.js';
 import { parseInput } from '../lib/validation.js';
-import { getChatVersion, sendMessage } from '../services/chat.service.js';
+import { getChatCounts, sendMessage } from '../services/chat.service.js';
 import { getMemberStandings } from '../services/events.leaderboard.service.js';
+import { getMembership } from '../services/events.read.service.js';
 import { verifySessionToken } from '../services/sessions.service.js';
 import { getEventRoom, getSessionRoom, getUserRoom } from './rooms.js';
 
@@ -36,12 +37,18 @@ export function registerSocketHandlers(socket, dependencies, openChannel) {
 
   async function handleJoin(payload) {
     const { eventId } = parseInput(joinSchema, payload);
-    const chatVersion = await getChatVersion(dependencies, eventId);
+    const chatCounts = await getChatCounts(dependencies, eventId);
     const standings = await getMemberStandings(dependencies, userId, eventId);
 
     socket.leave(getEventRoom(joinedEventId));
     joinedEventId = eventId;
-    openChannel({ standings, chatVersion }).addSocket(socket, standings);
+    openChannel({ standings, chatCounts }).addSocket(socket, standings);
+
+    // The channel unsubscribes removed members from now on. This covers a removal during the read.
+    await getMembership(dependencies.database, userId, eventId).catch((error) => {
+      socket.leave(getEventRoom(eventId));
+      throw error;
+    });
     return { eventId };
   }
 

@@ -1,5 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 /**
  * Returns a function that requests a run of the async `task`, which must not reject. The first run
  * starts at once. Later runs never overlap and start at least `intervalMs` apart.
@@ -18,7 +16,9 @@ export function throttleTask(task, intervalMs) {
     while (isRequested) {
       isRequested = false;
       await task();
-      await delay(intervalMs, undefined, { ref: false });
+      await new Promise((resolve) => {
+        setTimeout(resolve, intervalMs).unref();
+      });
     }
     isRunning = false;
   };

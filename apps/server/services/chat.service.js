@@ -78,12 +78,13 @@ export async function listMessages(
   return buildPage(messages, PAGE_SIZE, (message) => [message.sequenceNumber]);
 }
 
-/** Returns a number that rises with each message sent or deleted in an event. */
-export async function getChatVersion({ database }, eventId) {
-  const { version } = await database.queryRow(
-    `SELECT count(*) + count(*) FILTER (WHERE text IS NULL) AS version
-     FROM chat_messages WHERE event_id = $1`,
+/** Returns how many messages were sent in an event and how many of those are deleted. */
+export function getChatCounts({ database }, eventId) {
+  return database.queryRow(
+    `SELECT (SELECT coalesce(max(sequence_number), 0) FROM chat_messages WHERE event_id = $1)
+              AS "messageCount",
+            (SELECT count(*) FROM chat_messages WHERE event_id = $1 AND text IS NULL)
+              AS "deletedCount"`,
     [eventId],
   );
-  return version;
 }

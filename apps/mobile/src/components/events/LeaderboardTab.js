@@ -1,0 +1,103 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useSession } from '../../context/AuthContext.js';
+import {
+  Card,
+  CardList,
+  Column,
+  MOTION_DURATION_MS,
+  SPACING,
+  StateView,
+  stylePropType,
+} from '../../design-system/index.js';
+import { useLeaderboard } from '../../hooks/events/useEventQueries.js';
+import { StaleDataBanner } from '../common/StaleDataBanner.js';
+import { InvitationCard } from './InvitationCard.js';
+import { LeaderboardHeader, LeaderboardRow } from './LeaderboardRow.js';
+import { ParticipantCard } from './ParticipantCard.js';
+import { eventPropType } from './propTypes.js';
+import { TabFallback } from './TabFallback.js';
+import { WinnerCard } from './WinnerCard.js';
+
+// Reanimated skips the transition when Reduce Motion is on.
+const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
+
+/** The user's row is repeated above the list when its index is at least this. */
+const MIN_PINNED_INDEX = 8;
+
+function SlidingCell({ style, onLayout, children }) {
+  return (
+    <Animated.View layout={ROW_TRANSITION} style={style} onLayout={onLayout}>
+      {children}
+    </Animated.View>
+  );
+}
+
+SlidingCell.propTypes = {
+  style: stylePropType,
+  onLayout: PropTypes.func,
+  children: PropTypes.node,
+};
+
+export function LeaderboardTab({ event }) {
+  const { userId } = useSession();
+  const query = useLeaderboard(event.id);
+  const [expandedId, setExpandedId] = useState(null);
+  if (!query.data) {
+    return <TabFallback query={query} errorTitle="Can't load the leaderboard" />;
+  }
+
+  const { rows } = query.data;
+  const pinnedRow = rows.slice(MIN_PINNED_INDEX).find((row) => row.userId === userId);
+  const needsPlayers = event.status === 'open' && event.playerCount === 1;
+  const renderRow = (row) => (
+    <>
+      <LeaderboardRow
+        row={row}
+        event={event}
+        isOwn={row.userId === userId}
+        isExpanded={row.participantId === expandedId}
+        onToggle={setExpandedId}
+      />
+      {row.participantId === expandedId && (
+        // A new score changes the key, which refetches the card.
+        <ParticipantCard
+          key={`${row.playedHoleCount}:${row.toPar}`}
+          event={event}
+          participantId={row.participantId}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <CardList
+      items={rows}
+      keyExtractor={(row) => row.participantId}
+      renderItem={renderRow}
+      initialNumToRender={14}
+      CellRendererComponent={SlidingCell}
+      ListHeaderComponent={
+        <Column gap="md">
+          <StaleDataBanner query={query} subject="scores" />
+          {event.status === 'closed' && <WinnerCard event={event} rows={rows} />}
+          {pinnedRow && <Card isPadded={false}>{renderRow(pinnedRow)}</Card>}
+          {rows.length > 0 && <LeaderboardHeader event={event} />}
+        </Column>
+      }
+      ListEmptyComponent={
+        <StateView
+          icon="trophy-outline"
+          title="No result"
+          message="This event closed when its last player left."
+        />
+      }
+      ListFooterComponent={needsPlayers ? <InvitationCard event={event} /> : null}
+      ListFooterComponentStyle={{ marginTop: SPACING.lg }}
+      onRefresh={query.refetch}
+    />
+  );
+}
+
+LeaderboardTab.propTypes = { event: eventPropType.isRequired };
