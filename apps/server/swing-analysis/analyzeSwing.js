@@ -6,7 +6,7 @@ import { findGolferInVideo } from './golferSearch.js';
 import { findPhaseFrames } from './phases.js';
 import { findNearestSample } from './track.js';
 
-/** Returns `{ name, frameMs, pose }` of each phase of a result of `findGolferInClip`. */
+/** Returns `{ name, frameMs, pose }` of each phase of a result of `describeGolfer`. */
 export async function samplePhases(golfer) {
   const { clip, samples, sampleFrame } = golfer.track;
   const frameIndexes = findPhaseFrames(golfer);
@@ -43,8 +43,8 @@ function describeFailure(failureCode, error) {
  */
 export async function analyzeSwing(poseEstimator, filePath) {
   try {
-    const video = { filePath, ...(await probeVideo(filePath)) };
-    const golfer = await findGolferInVideo(poseEstimator, video);
+    const storedVideo = { filePath, ...(await probeVideo(filePath)) };
+    const { video, golfer } = await findGolferInVideo(poseEstimator, storedVideo);
     const { cameraView, handedness } = golfer;
     const { tempo, phases } = assessSwing(await samplePhases(golfer), golfer);
     return { status: 'done', cameraView, handedness, tempo, phases, video, golfer };

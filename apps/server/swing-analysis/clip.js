@@ -1,7 +1,12 @@
 import { EventEmitter, once } from 'node:events';
 import { streamFfmpegOutput, UnreadableVideoError } from '../lib/ffmpeg.js';
 import { CHANNEL_COUNT } from './pose/crop.js';
-import { buildWindowArguments, fitVideoSize, limitFrameRate } from './videoFormat.js';
+import {
+  buildFrameFilter,
+  buildWindowArguments,
+  fitVideoSize,
+  limitFrameRate,
+} from './videoFormat.js';
 
 /** BlazePose reads the golfer at 256 pixels, so larger frames add nothing. */
 export const DETAIL_QUALITY = { maxSidePixels: 480, maxFrameRate: 60 };
@@ -29,16 +34,14 @@ export function fitsInMemory(video) {
   return frameRate === fullFrameRate;
 }
 
-function streamPixels(video, window, { width, height, frameRate, maxImageCount }) {
+function streamPixels(video, window, plan) {
   // Deblocking is a fifth of the decoding time, and scaling down hides the block edges as well.
-  const isDeblockingNeeded = video.width < 2 * width;
-  // Converting to RGB is faster as a step of its own than as part of the scaling.
-  const filter = `fps=${frameRate}:start_time=0,scale=${width}:${height}:flags=area,format=yuv420p`;
+  const isDeblockingNeeded = video.width < 2 * plan.width;
 
   return streamFfmpegOutput([
     ...['-skip_loop_filter', isDeblockingNeeded ? 'default' : 'all'],
     ...buildWindowArguments(video.filePath, window),
-    ...['-vf', filter, '-frames:v', `${maxImageCount}`],
+    ...['-vf', buildFrameFilter(video, plan), '-frames:v', `${plan.maxImageCount}`],
     ...['-f', 'rawvideo', '-pix_fmt', 'rgb24', 'pipe:1'],
   ]);
 }

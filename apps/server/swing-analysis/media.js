@@ -5,7 +5,12 @@ import { buildInputArguments, probeVideo, runFfmpeg } from '../lib/ffmpeg.js';
 import { getStillFileName, RENDITION_FILE_NAME, SKELETON_FILE_NAME } from './mediaFiles.js';
 import { buildSkeleton, sampleSkeletonFrames } from './skeleton.js';
 import { planTrim } from './trimming.js';
-import { buildWindowArguments, fitVideoSize, limitFrameRate } from './videoFormat.js';
+import {
+  buildFrameFilter,
+  buildWindowArguments,
+  fitVideoSize,
+  limitFrameRate,
+} from './videoFormat.js';
 
 const MAX_SIDE_PIXELS = 960;
 const MAX_FRAME_RATE = 120;
@@ -16,33 +21,14 @@ const KEYFRAME_INTERVAL = 6;
 async function writeRendition(video, trim, outputPath) {
   const { width, height } = fitVideoSize(video, MAX_SIDE_PIXELS);
   const frameRate = limitFrameRate(video.frameRate * trim.speed, MAX_FRAME_RATE);
-  const filters = [
-    `setpts=PTS/${trim.speed}`,
-    `fps=${frameRate}:start_time=0`,
-    `scale=${width}:${height}:flags=area`,
-    'format=yuv420p',
-  ];
+  const filter = `setpts=PTS/${trim.speed},${buildFrameFilter(video, { width, height, frameRate })}`;
+  const maxFrameCount = Math.floor((MAX_SWING_DURATION_MS * frameRate) / 1000);
 
   await runFfmpeg([
     ...buildWindowArguments(video.filePath, trim),
-    ...[
-      '-vf',
-      filters.join(','),
-      '-frames:v',
-      `${Math.floor((MAX_SWING_DURATION_MS * frameRate) / 1000)}`,
-    ],
-    ...[
-      '-c:v',
-      'libx264',
-      '-preset',
-      'veryfast',
-      '-crf',
-      '24',
-      '-g',
-      `${KEYFRAME_INTERVAL}`,
-      '-bf',
-      '0',
-    ],
+    ...['-vf', filter, '-frames:v', `${maxFrameCount}`],
+    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '24'],
+    ...['-g', `${KEYFRAME_INTERVAL}`, '-bf', '0'],
     ...['-map_metadata', '-1', '-map_chapters', '-1', '-movflags', '+faststart', outputPath],
   ]);
   const { durationMs } = await probeVideo(outputPath);

@@ -20,3 +20,19 @@ export function buildWindowArguments(filePath, { startMs, durationMs }) {
     ...['-map', '0:V:0'],
   ];
 }
+
+/** Returns `video` as it looks after `turnCount` clockwise quarter turns. */
+export function turnVideo(video, turnCount) {
+  const size = turnCount % 2 === 1 ? { width: video.height, height: video.width } : {};
+  return { ...video, ...size, turnCount };
+}
+
+/** Returns the ffmpeg filters that make the frames of `video` upright, evenly spaced and scaled. */
+export function buildFrameFilter({ turnCount = 0 }, { width, height, frameRate }) {
+  return [
+    `fps=${frameRate}:start_time=0`,
+    ...Array(turnCount).fill('transpose=clock'),
+    `scale=${width}:${height}:flags=area`,
+    'format=yuv420p',
+  ].join(',');
+}

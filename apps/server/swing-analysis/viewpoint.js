@@ -1,3 +1,4 @@
+import { sumBy } from '@pipit/domain/common';
 import { getJointCenter, getTorsoLength } from '@pipit/domain/swings';
 import { getHandPosition, slicePath } from './handPath.js';
 import { calculateMedian } from './statistics.js';
@@ -42,4 +43,12 @@ export function detectViewpoint(
     cameraView: 'face-on',
     handedness: followThroughOffset > downswingOffset ? 'right' : 'left',
   };
+}
+
+/** Returns the number of clockwise quarter turns, 0 to 3, that stand the tracked person upright. */
+export function countUprightTurns({ samples }) {
+  const [downX, downY] = ['x', 'y'].map((axis) =>
+    sumBy(samples, ({ pose }) => getJointCenter(pose, 'Ankle')[axis] - pose.head[axis]),
+  );
+  return (Math.round(Math.atan2(downX, downY) / (Math.PI / 2)) + 4) % 4;
 }

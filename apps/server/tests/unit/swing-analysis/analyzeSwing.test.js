@@ -74,6 +74,12 @@ describe('a face-on swing', () => {
     expect(await summarizeAnalysis(filePath)).toEqual(expected);
   });
 
+  test('is analyzed from sideways frames without rotation metadata', async () => {
+    const filePath = await videos.convertVideo(samplePath, ['-vf', 'transpose=cclock']);
+
+    expect(await summarizeAnalysis(filePath)).toEqual(expected);
+  });
+
   test('is analyzed from HEVC at 120 fps', async () => {
     const filePath = await videos.convertVideo(samplePath, [
       '-vf',

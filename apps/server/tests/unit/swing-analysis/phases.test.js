@@ -1,7 +1,7 @@
 import { mapPose, MODEL_PHASE_TIMES_MS } from '@pipit/domain/swings';
 import { describe, expect, test } from 'vitest';
 import { samplePhases } from '../../../swing-analysis/analyzeSwing.js';
-import { findGolferInClip } from '../../../swing-analysis/golferSearch.js';
+import { describeGolfer, searchClip } from '../../../swing-analysis/golferSearch.js';
 import { createPoseSequence } from './poseSequence.js';
 
 const VIEWPOINTS = [
@@ -22,7 +22,7 @@ const TOLERANCES_MS = {
 
 function findGolfer(options) {
   const { poseEstimator, clip } = createPoseSequence(options);
-  return findGolferInClip(poseEstimator, clip);
+  return searchClip(poseEstimator, clip).then(describeGolfer);
 }
 
 /** Returns the names of the detected phases that are not at the model swing's times. */
