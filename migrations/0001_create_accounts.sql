@@ -26,6 +26,28 @@ CREATE INDEX sessions_user_id_index ON sessions (user_id);
 
 COMMENT ON COLUMN sessions.token_hash IS 'SHA-256 of the bearer token, in hexadecimal';
 
+CREATE TABLE social_identities (
+  provider text NOT NULL,
+  subject text NOT NULL,
+  user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
+  email text,
+  linked_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (provider, subject),
+  CONSTRAINT social_identities_user_provider_unique UNIQUE (user_id, provider),
+  CONSTRAINT social_identities_provider_valid CHECK (provider IN ('apple', 'google'))
+);
+
+COMMENT ON COLUMN social_identities.subject IS 'The sub claim of the provider''s ID tokens';
+COMMENT ON COLUMN social_identities.email IS 'Shown to the user; it never selects an account';
+
+CREATE TABLE password_resets (
+  user_id text PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  code_hash text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+COMMENT ON TABLE password_resets IS 'The latest reset code of each user, hashed like a password';
+
 CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,

@@ -11,6 +11,7 @@ const serverSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
+  SUPPORT_EMAIL: z.email('must be an email address').nullable().default(null),
 });
 
 /** Returns `environment` parsed by `schema`. An empty variable counts as unset. */
@@ -43,5 +44,6 @@ export function readConfig(environment) {
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    supportEmail: variables.SUPPORT_EMAIL,
   };
 }

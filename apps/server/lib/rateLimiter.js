@@ -50,5 +50,11 @@ export function createRateLimiter(database) {
         .reward(hashToken(key))
         .catch((rejection) => throwCounterError(limit, rejection));
     },
+
+    async clearAttempts(limit, key) {
+      await getCounter(limit)
+        .delete(hashToken(key))
+        .catch((rejection) => throwCounterError(limit, rejection));
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 import bcrypt from 'bcrypt';
 
 const BCRYPT_COST = 11;
@@ -6,6 +6,10 @@ const BCRYPT_COST = 11;
 /** Returns 256 random bits as URL-safe text. */
 export function generateToken() {
   return randomBytes(32).toString('base64url');
+}
+
+export function generateNumericCode(digitCount) {
+  return String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
 }
 
 export function hashToken(token) {

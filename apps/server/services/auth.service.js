@@ -6,13 +6,17 @@ import { createSession } from './sessions.service.js';
 import { getUser } from './users.service.js';
 
 // The limits by IP address leave room for a field of 150 on one clubhouse network.
-const REGISTRATIONS_BY_IP = { name: 'registrations-by-ip', attemptCount: 500, windowSeconds: 3600 };
+export const REGISTRATIONS_BY_IP = {
+  name: 'registrations-by-ip',
+  attemptCount: 500,
+  windowSeconds: 3600,
+};
 const FAILED_SIGN_INS_BY_IP = {
   name: 'failed-sign-ins-by-ip',
   attemptCount: 300,
   windowSeconds: 900,
 };
-const FAILED_SIGN_INS_BY_EMAIL = {
+export const FAILED_SIGN_INS_BY_EMAIL = {
   name: 'failed-sign-ins-by-email',
   attemptCount: 10,
   windowSeconds: 900,
@@ -56,6 +60,19 @@ export async function registerUser(
   });
 }
 
+function throwInvalidCredentials() {
+  throw new UnauthorizedError('INVALID_CREDENTIALS', 'email and password do not match an account');
+}
+
+/** Returns whether `passwordHash` is still current, and keeps it so until `transaction` ends. */
+export async function lockPassword(transaction, userId, passwordHash) {
+  const user = await transaction.queryRow(
+    'SELECT 1 FROM users WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE',
+    [userId, passwordHash],
+  );
+  return user !== null;
+}
+
 export async function signInWithEmail({ database, rateLimiter }, { email, password }, ipAddress) {
   await rateLimiter.consumeAttempt(FAILED_SIGN_INS_BY_EMAIL, email);
   await rateLimiter.consumeAttempt(FAILED_SIGN_INS_BY_IP, ipAddress);
@@ -65,13 +82,17 @@ export async function signInWithEmail({ database, rateLimiter }, { email, passwo
     [email],
   );
   if (!(await verifyPassword(password, account?.passwordHash ?? null))) {
-    throw new UnauthorizedError(
-      'INVALID_CREDENTIALS',
-      'email and password do not match an account',
-    );
+    throwInvalidCredentials();
   }
 
   await rateLimiter.refundAttempt(FAILED_SIGN_INS_BY_EMAIL, email);
   await rateLimiter.refundAttempt(FAILED_SIGN_INS_BY_IP, ipAddress);
-  return signInUser(database, account.id);
+
+  return database.runTransaction(async (transaction) => {
+    // A reset during the slow comparison above must not leave a session from the old password.
+    if (!(await lockPassword(transaction, account.id, account.passwordHash))) {
+      throwInvalidCredentials();
+    }
+    return signInUser(transaction, account.id);
+  });
 }

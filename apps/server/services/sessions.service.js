@@ -64,3 +64,13 @@ export async function revokeSession({ database, realtime }, tokenHash) {
   await database.queryRows('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
   realtime.disconnectSession(tokenHash);
 }
+
+/** Deletes the sessions of `userId` except `keptTokenHash`, and returns their token hashes. */
+export async function deleteUserSessions(transaction, userId, keptTokenHash = null) {
+  const sessions = await transaction.queryRows(
+    `DELETE FROM sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2
+     RETURNING token_hash AS "tokenHash"`,
+    [userId, keptTokenHash],
+  );
+  return sessions.map((session) => session.tokenHash);
+}

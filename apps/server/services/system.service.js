@@ -4,10 +4,11 @@ export async function checkHealth({ database }) {
 }
 
 /** Returns which optional capabilities this deployment has. */
-export function getCapabilities({ mailer, identityProviders, bookingProvider }) {
+export function getCapabilities({ config, mailer, identityProviders, bookingProvider }) {
   return {
     hasPasswordReset: Boolean(mailer),
     socialProviders: Object.keys(identityProviders),
     hasBookingProvider: Boolean(bookingProvider),
+    supportEmail: config.supportEmail,
   };
 }

@@ -12,6 +12,12 @@ export async function getUser({ database }, userId) {
   return user;
 }
 
+/** Returns a user as `getUser` does. Until `transaction` ends, no new row can refer to the user. */
+export async function lockUser(transaction, userId) {
+  await transaction.queryRows('SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [userId]);
+  return getUser({ database: transaction }, userId);
+}
+
 /** Applies the fields that `changes` has. A null `handicap` clears it. */
 export async function updateUser({ database }, userId, changes) {
   await database.queryRows(

@@ -1,12 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { createUser } from '../../support/factories.js';
 import { setUpTestServer } from '../../support/testServer.js';
+import { connectSocket, postSignIn, WAIT_OPTIONS } from './requests.js';
 
 const server = setUpTestServer();
-
-function postSignIn(email, password) {
-  return server.api.post('/auth/email').send({ email, password });
-}
 
 function setSessionExpiry(user, interval) {
   return server.database.queryRows(
@@ -27,15 +24,19 @@ describe('POST /auth/register', () => {
   test('refuses an email that differs only in case and spaces', async () => {
     const user = await createUser(server);
 
-    const response = await server.api
-      .post('/auth/register')
-      .send({
-        email: ` ${user.email.toUpperCase()} `,
-        password: 'long enough',
-        displayName: 'Second',
-      });
+    const response = await server.api.post('/auth/register').send({
+      email: ` ${user.email.toUpperCase()} `,
+      password: 'long enough',
+      displayName: 'Second',
+    });
 
     expect([response.status, response.body.error.code]).toEqual([409, 'EMAIL_TAKEN']);
+  });
+
+  test('registers 150 players from one IP address', async () => {
+    const users = await Promise.all(Array.from({ length: 150 }, () => createUser(server)));
+
+    expect(new Set(users.map((user) => user.id)).size).toBe(150);
   });
 
   test('names each invalid field', async () => {
@@ -52,7 +53,7 @@ describe('POST /auth/email', () => {
   test('ignores case and surrounding spaces in the email', async () => {
     const user = await createUser(server);
 
-    const response = await postSignIn(` ${user.email.toUpperCase()}`, user.password);
+    const response = await postSignIn(server, ` ${user.email.toUpperCase()}`, user.password);
 
     expect(response.body.user.id).toBe(user.id);
   });
@@ -60,8 +61,10 @@ describe('POST /auth/email', () => {
   test('answers a wrong password and an unknown email alike', async () => {
     const user = await createUser(server);
 
-    const wrongPassword = await postSignIn(user.email, 'wrong password').expect(401);
-    const unknownEmail = await postSignIn('unknown@example.com', 'wrong password').expect(401);
+    const wrongPassword = await postSignIn(server, user.email, 'wrong password').expect(401);
+    const unknownEmail = await postSignIn(server, 'unknown@example.com', 'wrong password').expect(
+      401,
+    );
 
     expect(unknownEmail.body).toEqual(wrongPassword.body);
   });
@@ -69,7 +72,7 @@ describe('POST /auth/email', () => {
   test('distinguishes passwords that differ after 72 bytes', async () => {
     const user = await createUser(server, { password: `${'a'.repeat(72)}1` });
 
-    const response = await postSignIn(user.email, `${'a'.repeat(72)}2`);
+    const response = await postSignIn(server, user.email, `${'a'.repeat(72)}2`);
 
     expect(response.status).toBe(401);
   });
@@ -78,7 +81,7 @@ describe('POST /auth/email', () => {
     const user = await createUser(server);
 
     const responses = await Promise.all(
-      Array.from({ length: 12 }, () => postSignIn(user.email, 'wrong password')),
+      Array.from({ length: 12 }, () => postSignIn(server, user.email, 'wrong password')),
     );
 
     expect(responses.filter((response) => response.status === 429)).toHaveLength(2);
@@ -86,9 +89,11 @@ describe('POST /auth/email', () => {
 
   test('does not count successful sign-ins toward the limit', async () => {
     const user = await createUser(server);
-    await Promise.all(Array.from({ length: 10 }, () => postSignIn(user.email, user.password)));
+    await Promise.all(
+      Array.from({ length: 10 }, () => postSignIn(server, user.email, user.password)),
+    );
 
-    const response = await postSignIn(user.email, user.password);
+    const response = await postSignIn(server, user.email, user.password);
 
     expect(response.status).toBe(200);
   });
@@ -101,6 +106,15 @@ describe('sessions', () => {
     await user.api.delete('/auth/session').expect(204);
 
     expect((await user.api.get('/me')).status).toBe(401);
+  });
+
+  test('sign-out disconnects the socket', async () => {
+    const user = await createUser(server);
+    const socket = await connectSocket(server, user.token);
+
+    await user.api.delete('/auth/session');
+
+    await expect.poll(() => socket.connected, WAIT_OPTIONS).toBe(false);
   });
 
   test('an expired token gets 401', async () => {

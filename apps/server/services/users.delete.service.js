@@ -1,0 +1,32 @@
+import { enqueueMediaDeletion, getUserMediaPath } from '../lib/mediaStore.js';
+import { reauthenticateUser } from './credentials.service.js';
+import { lockUser } from './users.service.js';
+
+/** Deletes the courses that deleted users added and that nobody uses any longer. */
+async function deleteUnusedCourses(transaction) {
+  await transaction.queryRows(
+    `DELETE FROM courses
+     WHERE is_user_added AND author_id IS NULL
+       AND NOT EXISTS (SELECT FROM rounds WHERE course_id = courses.id)
+       AND NOT EXISTS (SELECT FROM events WHERE course_id = courses.id)
+       AND NOT EXISTS (SELECT FROM bookings WHERE course_id = courses.id)`,
+  );
+}
+
+/** Deletes a user with all their rows and files, after `proof` reauthenticates them. */
+export async function deleteUser(dependencies, userId, proof) {
+  const { database, jobQueue, realtime } = dependencies;
+  await reauthenticateUser(dependencies, userId, proof);
+
+  const deletion = await database.runTransaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    // Every table of a user's own data cascades from this row.
+    await transaction.queryRows('DELETE FROM users WHERE id = $1', [userId]);
+    await deleteUnusedCourses(transaction);
+    await enqueueMediaDeletion(jobQueue, transaction, [getUserMediaPath(userId)]);
+    return { user };
+  });
+
+  realtime.disconnectUser(userId);
+  return deletion.user;
+}
