@@ -14,27 +14,43 @@ export function createAuthService(platformAdapters) {
   const store = createStore(() => ({ isRestored: false, session: null, endReason: null }));
   const publicApi = createApiClient({ apiUrl: appConfig.apiUrl });
   const mutex = new Mutex();
+  // True from an unanswered deletion until a response shows whether the account still exists.
+  let isDeletionUnconfirmed = false;
+
+  async function closeSession(reason) {
+    const { session } = store.getState();
+    if (!session) {
+      return;
+    }
+    if (reason !== 'appClosed') {
+      await secureStorage.deleteSecret(CREDENTIALS_SECRET_NAME);
+    }
+    isDeletionUnconfirmed = false;
+    store.setState({ session: null, endReason: reason });
+    await session.closeSession(reason);
+  }
 
   /** Ends the session. Its stored rounds and outbox stay, unless `reason` is 'accountDeleted'. */
   function endSession(reason) {
-    return mutex.runExclusive(async () => {
-      const { session } = store.getState();
-      if (!session) {
-        return;
+    return mutex.runExclusive(() => closeSession(reason));
+  }
+
+  function handleRefusedToken(token) {
+    mutex.runExclusive(async () => {
+      // A late 401 for an earlier token must not end the current session.
+      if (store.getState().session?.token === token) {
+        await closeSession(isDeletionUnconfirmed ? 'accountDeleted' : 'expired');
       }
-      if (reason !== 'appClosed') {
-        await secureStorage.deleteSecret(CREDENTIALS_SECRET_NAME);
-      }
-      store.setState({ session: null, endReason: reason });
-      await session.closeSession(reason);
     });
   }
 
   async function startSession(credentials) {
-    // A late 401 for an earlier token must not end the current session.
-    const onSessionExpired = () =>
-      store.getState().session?.token === credentials.token && endSession('expired');
+    const onSessionExpired = () => handleRefusedToken(credentials.token);
     const session = await openSession({ credentials, platformAdapters, onSessionExpired });
+    session.api.interceptors.response.use((body) => {
+      isDeletionUnconfirmed = false;
+      return body;
+    });
     store.setState({ session, endReason: null });
   }
 
@@ -69,5 +85,21 @@ export function createAuthService(platformAdapters) {
     return endSession('signedOut');
   }
 
-  return { store, publicApi, restoreSession, signIn, signOut, endSession };
+  /**
+   * Deletes the account and its data on this phone. The deletion makes other requests fail with
+   * 401; holding the mutex keeps those from ending the session as 'expired' first.
+   */
+  function deleteAccount(reauthentication) {
+    return mutex.runExclusive(async () => {
+      try {
+        await store.getState().session.api.delete('/me', { data: reauthentication });
+      } catch (error) {
+        isDeletionUnconfirmed ||= error.code === 'NETWORK_ERROR';
+        throw error;
+      }
+      await closeSession('accountDeleted');
+    });
+  }
+
+  return { store, publicApi, restoreSession, signIn, signOut, endSession, deleteAccount };
 }

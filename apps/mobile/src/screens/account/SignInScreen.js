@@ -1,36 +1,43 @@
 import { emailSignInSchema } from '@pipit/domain/accounts';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { EmailField, PasswordField } from '../../components/account/AccountFields.js';
+import { LegalLinks } from '../../components/account/LegalLinks.js';
+import { SignInHero } from '../../components/account/SignInHero.js';
+import { SocialButtons } from '../../components/account/SocialButtons.js';
 import { ErrorBanner } from '../../components/common/ErrorBanner.js';
 import { useAuth } from '../../context/AuthContext.js';
-import {
-  Banner,
-  Button,
-  Column,
-  createStyleHook,
-  Figure,
-  FormTextField,
-  Landscape,
-  Row,
-  Screen,
-  SPACING,
-  Text,
-} from '../../design-system/index.js';
+import { Banner, Button, Column, Row, Screen, SPACING, Text } from '../../design-system/index.js';
+import { useSocialProviders } from '../../hooks/account/useSocialProviders.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useServerConfig } from '../../hooks/useServerConfig.js';
 
-const useStyles = createStyleHook(({ colors }) => ({
+const BANNERS_BY_END_REASON = {
+  expired: {
+    tone: 'warning',
+    message: 'Please sign in again. Your scores are safe on this phone.',
+  },
+  accountDeleted: {
+    tone: 'success',
+    icon: 'checkmark-circle',
+    message: 'Your account has been deleted.',
+  },
+};
+
+const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0 },
-  hero: { backgroundColor: colors.hero, paddingTop: 56 },
-  wordmark: { position: 'absolute', left: SPACING.xl, top: SPACING.md },
   form: { paddingHorizontal: SPACING.xl },
-}));
+  // The link's touch area takes the place of the gaps around it.
+  resetLink: { alignSelf: 'flex-end', marginVertical: -SPACING.md },
+});
 
 export function SignInScreen() {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { signIn, store } = useAuth();
-  const isExpired = useStore(store, (state) => state.endReason === 'expired');
+  const { hasPasswordReset } = useServerConfig();
+  const providers = useSocialProviders();
+  const banner = useStore(store, (state) => BANNERS_BY_END_REASON[state.endReason]);
   const form = useSchemaForm({
     schema: emailSignInSchema,
     defaultValues: { email: '', password: '' },
@@ -39,50 +46,42 @@ export function SignInScreen() {
 
   return (
     <Screen hasHeroHeader contentStyle={styles.content}>
-      <View style={styles.hero}>
-        <Landscape />
-        <View style={styles.wordmark}>
-          <Figure size={56} color="onHero" role="heading">
-            Pipit
-          </Figure>
-          <Text color="onHeroSecondary" maxFontSizeMultiplier={1.3}>
-            {'Know the distance.\nKeep the score.'}
-          </Text>
-        </View>
-      </View>
-      <Column gap="lg" style={styles.form}>
-        {isExpired && (
-          <Banner
-            tone="warning"
-            message="Please sign in again. Your scores are safe on this phone."
+      <SignInHero />
+      <Column gap="sm" style={styles.form}>
+        <Column gap="md">
+          {banner && <Banner {...banner} />}
+          <EmailField
+            control={form.control}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('password')}
           />
+          <PasswordField control={form.control} onSubmitEditing={form.submitForm} />
+          <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
+          {hasPasswordReset && (
+            <Button
+              label="Forgot password?"
+              variant="link"
+              isCompact
+              style={styles.resetLink}
+              onPress={() =>
+                navigation.navigate('ResetRequest', { email: form.getValues('email') })
+              }
+            />
+          )}
+          <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
+        </Column>
+        {providers.length > 0 && (
+          <>
+            <Text variant="supporting" color="textSecondary" align="center">
+              or
+            </Text>
+            <SocialButtons
+              providers={providers}
+              onIdentity={(proof) => signIn('/auth/social', proof)}
+            />
+          </>
         )}
-        <FormTextField
-          control={form.control}
-          name="email"
-          label="Email"
-          errorMessage="Enter a valid email address."
-          placeholder="you@example.com"
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormTextField
-          control={form.control}
-          name="password"
-          label="Password"
-          errorMessage="Enter your password."
-          isPassword
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={form.submitForm}
-        />
-        <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-        <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
-        <Row gap="xs" justify="center">
+        <Row gap="xs" justify="center" canWrap>
           <Text variant="supporting" color="textSecondary">
             New to Pipit?
           </Text>
@@ -93,6 +92,7 @@ export function SignInScreen() {
             onPress={() => navigation.navigate('Registration')}
           />
         </Row>
+        {providers.length > 0 && <LegalLinks />}
       </Column>
     </Screen>
   );
