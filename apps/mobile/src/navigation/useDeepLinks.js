@@ -1,32 +1,33 @@
 import { parseJoinLink } from '@pipit/domain/events';
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import { useSession } from '../context/AuthContext.js';
+import { useAuth, useSession } from '../context/AuthContext.js';
+
+// The navigator remounts at each sign-in and sign-out, so its state cannot hold a link. The auth
+// service lives as long as the app. It has no entry here until the launch URL has been read.
+const pendingUrlsByAuthService = new WeakMap();
 
 /** Opens Join Event for a `pipit://join/ID` link. A link that arrives signed out waits for sign-in. */
 export function useDeepLinks(navigationRef) {
+  const authService = useAuth();
   const session = useSession();
-  const [link, setLink] = useState(null);
-  const openedLinkRef = useRef(null);
 
   useEffect(() => {
     function handleUrl(url) {
-      const eventId = parseJoinLink(url ?? '');
-      if (eventId) {
-        setLink({ eventId });
+      pendingUrlsByAuthService.set(authService, session ? null : url);
+      const eventId = url && parseJoinLink(url);
+      if (session && eventId) {
+        navigationRef.dispatch(StackActions.push('JoinEvent', { eventId }));
       }
     }
 
-    Linking.getInitialURL().then(handleUrl);
+    if (pendingUrlsByAuthService.has(authService)) {
+      handleUrl(pendingUrlsByAuthService.get(authService));
+    } else {
+      Linking.getInitialURL().then(handleUrl);
+    }
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
-  }, []);
-
-  useEffect(() => {
-    if (session && link !== openedLinkRef.current) {
-      openedLinkRef.current = link;
-      navigationRef.dispatch(StackActions.push('JoinEvent', link));
-    }
-  }, [session, link, navigationRef]);
+  }, [authService, session, navigationRef]);
 }
