@@ -14,6 +14,30 @@ const TOOLING_FILES = [
 
 const DEV_IMPORTS = { regex: '(^|/)dev/', message: 'Production code must not import dev/.' };
 
+const UNSUPPORTED_INTL_MEMBERS = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+
+/** Node and browsers have these, so neither a test nor the preview would reveal their use. */
+const MEMBERS_MISSING_FROM_HERMES = [
+  ...UNSUPPORTED_INTL_MEMBERS.map((property) => ({ object: 'Intl', property })),
+  ...['formatRange', 'formatRangeToParts', 'toSorted'].map((property) => ({ property })),
+  ...['Atomics', 'Temporal', 'WebAssembly'].map((object) => ({ object })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Promise', property: 'try' },
+  { object: 'crypto', allowProperties: ['getRandomValues'] },
+].map((member) => ({
+  ...member,
+  message: 'Hermes, the JavaScript engine of the app, lacks this.',
+}));
+
 /** Returns a config that forbids `files` to import from dev/ or from any of `directories`. */
 function restrictImports(files, directories) {
   const layerImports = {
@@ -32,6 +56,8 @@ export default [
   {
     ignores: ['.data', 'build', 'screenshots', 'test-results', 'apps/mobile/{ios,android,vendor}'],
   },
+  // Codegen specs have Flow annotations, which ESLint cannot parse.
+  { ignores: ['apps/mobile/src/platform/specs'] },
 
   plugins.stylistic,
   plugins.importX,
@@ -49,7 +75,7 @@ export default [
     },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     // React Native packages ship Flow syntax, which the import rules cannot parse.
-    settings: { 'import-x/ignore': ['node_modules'] },
+    settings: { 'import-x/ignore': ['node_modules', '/platform/specs/'] },
     rules: {
       curly: ['error', 'all'],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
@@ -76,6 +102,11 @@ export default [
       // React 19 ignores defaultProps; optional props use default parameters.
       'react/require-default-props': 'off',
     },
+  },
+  {
+    files: ['apps/mobile/**', 'packages/domain/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...MEMBERS_MISSING_FROM_HERMES] },
   },
   // Test and build tools are declared once, in the root package.json. knip checks them.
   { files: TOOLING_FILES, rules: { 'import-x/no-extraneous-dependencies': 'off' } },
