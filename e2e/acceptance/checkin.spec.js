@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { listBookings } from '@pipit/server/tests/integration/bookings/factories.js';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { registerUser } from '../support/backend.js';
 import {
@@ -101,6 +102,25 @@ test('a failing provider leaves manual setup available', async ({ openPhone }) =
   await phone.pressButton('Save tee time');
 
   await expect
-    .poll(async () => (await user.api.get('/bookings')).body.items)
+    .poll(() => listBookings(user))
     .toMatchObject([{ courseName: 'Gorse Point Links', players: 4 }]);
+});
+
+test('a tee time at a course that was added offline uploads on reconnect', async ({
+  openPhone,
+}) => {
+  const user = await registerUser();
+  const phone = await openPhone({ user, device: { isAirplaneMode: true } });
+  await phone.pressButton(/^Your tee times/);
+  await phone.pressButton('Add a tee time');
+  await phone.pressButton(/^Course:/);
+  await phone.pressButton('Add a course');
+  await phone.fillField('Course name', 'Fern Valley');
+  await phone.pressButton('Save course');
+  await phone.pressButton('Save tee time');
+  await expect(phone.getByText('Saved on this phone')).toBeVisible();
+
+  await phone.setDeviceState({ isAirplaneMode: false });
+
+  await expect.poll(() => listBookings(user)).toMatchObject([{ courseName: 'Fern Valley' }]);
 });

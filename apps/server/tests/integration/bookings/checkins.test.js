@@ -183,6 +183,14 @@ describe('points', () => {
     );
   });
 
+  test('are deleted with the user', async () => {
+    await server.database.queryRows('DELETE FROM users WHERE id = $1', [user.id]);
+
+    expect(
+      await server.database.queryRows('SELECT id FROM checkins WHERE course_id = $1', [course.id]),
+    ).toEqual([]);
+  });
+
   test('are not visible to another user', async () => {
     const otherUser = await createUser(server);
 
