@@ -78,7 +78,7 @@ test('shots of a season', async ({ openPhone }) => {
   await captureScreen(phone, 'shots/round-summary');
   await phone.pressButton(/^See all \d/);
   await captureScreen(phone, 'shots/list');
-  await phone.getByRole('button', / Dr /).first().click();
+  await phone.getByRole('button', /^Dr /).first().click();
   await captureScreen(phone, 'shots/retag');
   await phone.pressButton('Delete shot');
   await captureScreen(phone, 'shots/delete');

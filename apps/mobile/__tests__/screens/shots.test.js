@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildClub, buildShot, createShotDevice } from '../support/fakeShotRoutes.js';
+import { offsetPoint } from '@pipit/domain/geometry';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildClub, buildShot, createShotDevice, TEE } from '../support/fakeShotRoutes.js';
 import { ROUND_SETUP } from '../support/fixtures.js';
 import { chooseOption, fillField, pressButton, renderApp } from '../support/renderApp.js';
 import { storeRound } from '../support/testSession.js';
@@ -106,4 +107,20 @@ describe('the club bag', () => {
 
     expect(screen.getAllByRole('radio', { name: /^\di$/ })).toHaveLength(1);
   });
+});
+
+test('the Hole Map suggests an active club from the stored averages offline', async () => {
+  device.serverClubs.set('7i', buildClub('7i', { averageDistanceM: 150, active: false }));
+  device.serverClubs.set('8i', buildClub('8i', { averageDistanceM: 140 }));
+  await storeRound(device);
+  device.setOnline(false);
+  await renderApp(device);
+  await pressButton('Resume round');
+  await fireEvent(await screen.findByTestId('map-area'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+
+  await act(() => device.moveTo(offsetPoint(TEE, 0, 200)));
+
+  expect(await screen.findByLabelText('Suggested club 8i')).toBeOnTheScreen();
 });

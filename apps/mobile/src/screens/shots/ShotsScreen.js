@@ -19,7 +19,7 @@ export function ShotsScreen() {
     >
       {!shots.data && (
         <QueryFallback query={shots} errorTitle="Can't load your shots">
-          <ListSkeleton rowCount={8} />
+          <ListSkeleton rowCount={8} leadingWidth={0} />
         </QueryFallback>
       )}
       {shots.data?.length === 0 && (
