@@ -1,3 +1,4 @@
+import { moveFile } from '@dr.pogodin/react-native-fs';
 import PropTypes from 'prop-types';
 import { useImperativeHandle } from 'react';
 import { Platform } from 'react-native';
@@ -9,7 +10,7 @@ import {
   usePhotoOutput,
   useVideoOutput,
 } from 'react-native-vision-camera';
-import { describePhoto } from './photoFiles.js';
+import { createTemporaryPath, describePhoto } from './mediaFiles.js';
 
 const POSITIONS = ['back', 'front'];
 const PHOTO_OPTIONS = { containerFormat: 'jpeg', targetResolution: CommonResolutions.QHD_4_3 };
@@ -32,7 +33,10 @@ async function resolvePermission(getStatus) {
 }
 
 async function startRecording(videoOutput, { maxDurationMs }) {
-  const recorder = await videoOutput.createRecorder({ maxDuration: maxDurationMs / 1000 });
+  const recorder = await videoOutput.createRecorder({
+    filePath: await createTemporaryPath('mp4'),
+    maxDuration: maxDurationMs / 1000,
+  });
   let resolveResult;
   let rejectResult;
   const result = new Promise((resolve, reject) => {
@@ -66,7 +70,9 @@ function PhotoCamera({ ref, position, ...props }) {
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const { filePath } = await photoOutput.capturePhotoToFile({}, {});
+      const photoFile = await photoOutput.capturePhotoToFile({}, {});
+      const filePath = await createTemporaryPath('jpg');
+      await moveFile(photoFile.filePath, filePath);
       return describePhoto(`file://${filePath}`);
     },
   }));

@@ -1,11 +1,5 @@
-import {
-  CachesDirectoryPath,
-  copyAssetsFileIOS,
-  copyAssetsVideoIOS,
-  copyFile,
-} from '@dr.pogodin/react-native-fs';
+import { copyAssetsFileIOS, copyAssetsVideoIOS, copyFile } from '@dr.pogodin/react-native-fs';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
-import { nanoid } from 'nanoid';
 import { Platform } from 'react-native';
 import {
   checkMultiple,
@@ -15,7 +9,12 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import { describePhoto, exportImage } from './photoFiles.js';
+import {
+  createTemporaryPath,
+  deleteTemporaryFiles,
+  describePhoto,
+  exportImage,
+} from './mediaFiles.js';
 
 const PAGE_SIZE = 60;
 const MAX_PHOTO_SIDE_PIXELS = 3200;
@@ -52,10 +51,6 @@ async function resolvePermission(getStatuses, mediaType) {
   return libraryStatus === RESULTS.LIMITED || selectionStatus === RESULTS.GRANTED
     ? 'limited'
     : 'denied';
-}
-
-function createCachePath(extension) {
-  return `${CachesDirectoryPath}/${nanoid()}.${extension}`;
 }
 
 /** `mediaType` is 'photo' or 'video'. */
@@ -103,7 +98,7 @@ export const photoLibrary = {
 
     const filePath = await copyAssetsFileIOS(
       asset.uri,
-      createCachePath('jpg'),
+      await createTemporaryPath('jpg'),
       MAX_PHOTO_SIDE_PIXELS,
       MAX_PHOTO_SIDE_PIXELS,
       1,
@@ -118,16 +113,18 @@ export const photoLibrary = {
    */
   async loadVideo(asset) {
     if (Platform.OS === 'ios') {
-      const filePath = await copyAssetsVideoIOS(asset.uri, createCachePath('mov'));
+      const filePath = await copyAssetsVideoIOS(asset.uri, await createTemporaryPath('mov'));
       return { uri: `file://${filePath}`, mimeType: 'video/quicktime' };
     }
 
-    const filePath = createCachePath('mp4');
+    const filePath = await createTemporaryPath('mp4');
     await copyFile(asset.uri, filePath);
     return { uri: `file://${filePath}`, mimeType: 'video/mp4' };
   },
 
   exportImage,
+
+  deleteTemporaryFiles,
 
   /** Asks for the least access that `saveImage` needs. Resolves to 'granted' or 'denied'. */
   async requestSavePermission() {

@@ -8,21 +8,22 @@ import { FRAMES, getPhotoViewport } from './frames/index.js';
 import { designPropType } from './propTypes.js';
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: BRAND_COLORS.navy },
+  card: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: BRAND_COLORS.feather },
   photo: { position: 'absolute' },
 });
 
 /** Draws `design` at `width` points. `photoLayer` replaces the photo, whose `Image` takes `imageProps`. */
 export function CardArtwork({ design, width, photoLayer, imageProps, ...props }) {
   const { content, frameId, photo, crop } = design;
-  const { Overlay, theme, backdrop } = FRAMES[frameId];
+  const { Overlay, theme, getPanelHeight, groundHeight } = FRAMES[frameId];
+  const viewport = getPhotoViewport(design, width);
 
   const renderPhoto = () =>
     photoLayer ?? (
       <Image
         source={{ uri: photo.uri }}
         fadeDuration={0}
-        style={[styles.photo, calculatePhotoBounds(photo, getPhotoViewport(frameId, width), crop)]}
+        style={[styles.photo, calculatePhotoBounds(photo, viewport, crop)]}
         {...imageProps}
       />
     );
@@ -36,7 +37,11 @@ export function CardArtwork({ design, width, photoLayer, imageProps, ...props })
     >
       <ThemeContext value={theme}>
         <CardScaleContext value={width / CARD_SIZE.width}>
-          {photo ? renderPhoto() : <Backdrop {...backdrop} />}
+          {photo ? (
+            renderPhoto()
+          ) : (
+            <Backdrop groundHeight={getPanelHeight(content) + groundHeight} />
+          )}
           <View testID="card-overlay" style={StyleSheet.absoluteFill}>
             <Overlay content={content} />
           </View>

@@ -14,8 +14,8 @@ const editorPropTypes = {
 };
 
 function CropEditor({ design, width, onCropChange }) {
-  const { photo, crop, frameId } = design;
-  const viewport = getPhotoViewport(frameId, width);
+  const { photo, crop } = design;
+  const viewport = getPhotoViewport(design, width);
   const { gesture, photoStyle } = useCropGesture({ photo, viewport, crop, onCropChange });
 
   const photoLayer = (

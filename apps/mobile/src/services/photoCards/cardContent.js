@@ -10,16 +10,17 @@ import { formatPercent, joinDetails } from '../../utils/format.js';
 import { describeFormatResult } from '../../utils/scoreText.js';
 
 const MAX_HIGHLIGHT_COUNT = 4;
+const MIN_HIGHLIGHT_PERCENT = 30;
 
 function describeCount(count, singular) {
-  return { amount: count, value: `${count}`, label: count === 1 ? singular : `${singular}s` };
+  return { isShown: count > 0, value: `${count}`, label: count === 1 ? singular : `${singular}s` };
 }
 
 function describePercent(percent, label) {
-  return { amount: percent, value: formatPercent(percent), label };
+  return { isShown: percent >= MIN_HIGHLIGHT_PERCENT, value: formatPercent(percent), label };
 }
 
-/** Returns the figures most worth showing, as `{ value, label }`. None is zero or unrecorded. */
+/** Returns the round's best figures as `{ value, label }`, leaving out low and incomplete ones. */
 function listHighlights({ holes, totals }) {
   const holedOutHoles = holes.filter((hole) => hole.strokes !== null && !hole.isPickedUp);
   const countScores = (toPar) =>
@@ -35,7 +36,7 @@ function listHighlights({ holes, totals }) {
     describePercent(calculateFairwayPercent(totals), 'Fairways'),
     describePercent(calculateGreenPercent(totals), 'Greens'),
   ]
-    .filter(({ amount }) => amount > 0)
+    .filter(({ isShown }) => isShown)
     .slice(0, MAX_HIGHLIGHT_COUNT)
     .map(({ value, label }) => ({ value, label }));
 }

@@ -12,7 +12,7 @@ export function createCardImages({ platformAdapters, token }) {
 
   async function exportImage(card) {
     try {
-      return await photoLibrary.exportImage(await resolveImageSource(card), `pipit-${card.id}.jpg`);
+      return await photoLibrary.exportImage(await resolveImageSource(card));
     } catch (cause) {
       const code = card.storedPath ? 'STORAGE_FAILED' : 'NETWORK_ERROR';
       throw new AppError(code, `Cannot export card ${card.id}`, { cause });

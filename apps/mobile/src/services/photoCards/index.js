@@ -59,6 +59,12 @@ export async function openPhotoCardServices(core) {
     deleteCard: cardStore.deleteCard,
     downloadCards,
     countUnsyncedItems: () => outbox.store.getState().entries.length,
-    close: outbox.stop,
+
+    async close(reason) {
+      outbox.stop();
+      if (reason === 'accountDeleted') {
+        await core.platformAdapters.photoLibrary.deleteTemporaryFiles();
+      }
+    },
   };
 }

@@ -5,44 +5,37 @@ import { BRAND_COLORS, Column, Row, THEMES } from '../../../design-system/index.
 import { contentPropType } from '../propTypes.js';
 import { CardText, CourseName } from './CardText.js';
 import { useCardStyles } from './cardUnits.js';
+import { Wordmark } from './Wordmark.js';
 
-// A deep blue reads as sky, and gives the white total a contrast of 3 over a white photo.
-const SCRIM_COLOR = '#0B3270';
+// The scrim leaves the top half clear, and keeps the white text legible over a white photo.
 const SCRIM_STOPS = [
-  { offset: 0, stopOpacity: 0.82 },
-  { offset: 0.32, stopOpacity: 0.52 },
-  { offset: 0.48, stopOpacity: 0.16 },
-  { offset: 0.62, stopOpacity: 0 },
+  { offset: 0.46, stopOpacity: 0 },
+  { offset: 0.54, stopOpacity: 0.16 },
+  { offset: 0.65, stopOpacity: 0.56 },
+  { offset: 0.78, stopOpacity: 0.8 },
+  { offset: 1, stopOpacity: 0.95 },
 ];
 
 const STYLES = {
-  result: { position: 'absolute', top: -22, left: 0, right: 0, gap: 8 },
+  wordmark: { top: 14, left: 14 },
+  content: { position: 'absolute', left: 18, right: 18, bottom: 14 },
+  // The margin takes back the empty space below the total's baseline.
+  summary: { gap: 12, marginBottom: -14 },
+  course: { gap: 2, paddingBottom: 26 },
   toPar: {
-    marginBottom: 34,
-    minWidth: 40,
+    minWidth: 34,
+    marginBottom: 4,
     alignItems: 'center',
-    paddingHorizontal: 9,
+    paddingHorizontal: 8,
     paddingBottom: 2,
-    borderRadius: 9,
+    borderRadius: 8,
     backgroundColor: BRAND_COLORS.orange,
   },
-  panel: {
-    position: 'absolute',
-    left: 14,
-    right: 14,
-    bottom: 14,
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: 14,
-    backgroundColor: THEMES.light.colors.mapPanel,
-  },
-  summary: { gap: 12 },
-  highlights: { paddingTop: 6, borderTopWidth: 0.7, borderColor: THEMES.light.colors.heroTrack },
+  highlights: { paddingTop: 8, borderTopWidth: 1, borderColor: THEMES.light.colors.heroTrack },
   highlight: { flexGrow: 1, gap: 4 },
 };
 
-function SkyScrim() {
+function Scrim() {
   const gradientId = useId();
 
   return (
@@ -50,7 +43,7 @@ function SkyScrim() {
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           {SCRIM_STOPS.map((stop) => (
-            <Stop key={stop.offset} stopColor={SCRIM_COLOR} {...stop} />
+            <Stop key={stop.offset} stopColor={BRAND_COLORS.navy} {...stop} />
           ))}
         </LinearGradient>
       </Defs>
@@ -64,37 +57,33 @@ export function BigScoreFrame({ content: { courseName, strokes, toPar, details, 
 
   return (
     <>
-      <SkyScrim />
-      <Row align="flex-end" justify="center" style={styles.result}>
-        <CardText size={170} color="onHero">
-          {strokes}
-        </CardText>
-        <View style={styles.toPar}>
-          <CardText size={28} color="onAccent">
-            {toPar}
+      <Scrim />
+      <Wordmark style={styles.wordmark} />
+      <View style={styles.content}>
+        <Row align="flex-end" style={styles.summary}>
+          <CardText size={strokes < 100 ? 150 : 120} color="onHero">
+            {strokes}
           </CardText>
-        </View>
-      </Row>
-      <View style={styles.panel}>
-        <Row style={styles.summary}>
-          <Column isFlexible>
-            <CourseName name={courseName} sizes={[24, 19, 16]} color="onHero" />
-            <CardText size={11} font="medium" color="onHeroSecondary">
+          <Column align="flex-start" isFlexible style={styles.course}>
+            <View style={styles.toPar}>
+              <CardText size={22} color="onAccent">
+                {toPar}
+              </CardText>
+            </View>
+            <CourseName name={courseName} sizes={[25, 20, 15]} color="onHero" />
+            <CardText size={11} font="medium" color="onHero">
               {details}
             </CardText>
           </Column>
-          <CardText size={17} color="onHero">
-            Pipit
-          </CardText>
         </Row>
         {highlights.length > 0 && (
           <Row style={styles.highlights}>
             {highlights.map(({ value, label }) => (
               <Row key={label} align="baseline" style={styles.highlight}>
-                <CardText size={19} color="accent">
+                <CardText size={21} color="accent">
                   {value}
                 </CardText>
-                <CardText size={10.5} font="medium" color="onHero">
+                <CardText size={11} font="medium" color="onHero">
                   {label}
                 </CardText>
               </Row>

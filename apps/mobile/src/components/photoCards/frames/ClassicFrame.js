@@ -13,25 +13,38 @@ const ROWS = [
   { field: 'strokes', label: 'Score', color: 'text' },
 ];
 
+const SUMMARY_HEIGHT = 60;
+const NINE_HEIGHT = 62;
+const MARGIN = 10;
+
+/** Returns the height of the paper below the photo, in card units. */
+export function getClassicPanelHeight({ nines }) {
+  return SUMMARY_HEIGHT + nines.length * NINE_HEIGHT;
+}
+
 const STYLES = {
-  wordmark: { top: 14, left: 14 },
+  wordmark: { top: 2 * MARGIN, left: 2 * MARGIN },
   paper: {
-    position: 'absolute',
-    left: 14,
-    right: 14,
-    bottom: 14,
-    paddingBottom: 2,
-    borderRadius: 10,
+    flex: 1,
+    justifyContent: 'flex-end',
+    borderWidth: MARGIN,
+    borderColor: BRAND_COLORS.white,
+  },
+  // The panel overlaps the paper's margin and the photo, so that rounding leaves no seam.
+  panel: {
+    margin: -MARGIN,
+    paddingHorizontal: MARGIN,
+    paddingBottom: 5,
     backgroundColor: BRAND_COLORS.white,
   },
-  summary: { gap: 10, paddingHorizontal: 12, paddingVertical: 4 },
+  summary: { minHeight: SUMMARY_HEIGHT - 3, gap: 10, paddingHorizontal: 8, paddingVertical: 4 },
   result: { gap: 4 },
-  row: { paddingLeft: 12, paddingRight: 6 },
+  nine: { height: NINE_HEIGHT },
+  row: { paddingLeft: 8, paddingRight: 2 },
   label: { width: 30 },
   holes: { flex: 1 },
   number: { height: 16, backgroundColor: COURSE_COLORS.surround },
-  par: { height: 16 },
-  strokes: { paddingBottom: 5 },
+  par: { height: 17 },
 };
 
 export function ClassicFrame({ content }) {
@@ -41,32 +54,34 @@ export function ClassicFrame({ content }) {
     <>
       <Wordmark style={styles.wordmark} />
       <View style={styles.paper}>
-        <Row style={styles.summary}>
-          <Column isFlexible>
-            <CourseName name={content.courseName} sizes={[21, 17, 14]} />
-            <CardText size={10} font="medium" color="textSecondary">
-              {joinDetails(content.playerName, content.details)}
-            </CardText>
-          </Column>
-          <Row align="baseline" style={styles.result}>
-            <CardText size={42}>{content.strokes}</CardText>
-            <CardText size={17} color="primary">
-              {content.toPar}
-            </CardText>
+        <View style={styles.panel}>
+          <Row style={styles.summary}>
+            <Column isFlexible>
+              <CourseName name={content.courseName} sizes={[21, 17, 14]} />
+              <CardText size={10} font="medium" color="textSecondary">
+                {joinDetails(content.playerName, content.details)}
+              </CardText>
+            </Column>
+            <Row align="baseline" style={styles.result}>
+              <CardText size={42}>{content.strokes}</CardText>
+              <CardText size={17} color="primary">
+                {content.toPar}
+              </CardText>
+            </Row>
           </Row>
-        </Row>
-        {content.nines.map((holes) => (
-          <View key={holes[0].number}>
-            {ROWS.map(({ field, label, color }) => (
-              <Row key={field} style={[styles.row, styles[field]]}>
-                <CardText size={9.5} font="semibold" color={color} style={styles.label}>
-                  {label}
-                </CardText>
-                <NineRow holes={holes} field={field} color={color} style={styles.holes} />
-              </Row>
-            ))}
-          </View>
-        ))}
+          {content.nines.map((holes) => (
+            <View key={holes[0].number}>
+              {ROWS.map(({ field, label, color }) => (
+                <Row key={field} style={[styles.row, styles[field]]}>
+                  <CardText size={9.5} font="semibold" color={color} style={styles.label}>
+                    {label}
+                  </CardText>
+                  <NineRow holes={holes} field={field} color={color} style={styles.holes} />
+                </Row>
+              ))}
+            </View>
+          ))}
+        </View>
       </View>
     </>
   );

@@ -3,9 +3,26 @@ import {
   copyFile,
   downloadFile,
   exists,
+  mkdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import { nanoid } from 'nanoid';
 import { Image } from 'react-native';
+
+const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/media`;
+
+/** Resolves to an unused path that ends in `extension`, in a directory that the system may purge. */
+export async function createTemporaryPath(extension) {
+  await mkdir(TEMPORARY_DIRECTORY);
+  return `${TEMPORARY_DIRECTORY}/pipit-${nanoid()}.${extension}`;
+}
+
+/** Deletes every file that the camera and the photo library have handed to the app. */
+export async function deleteTemporaryFiles() {
+  if (await exists(TEMPORARY_DIRECTORY)) {
+    await unlink(TEMPORARY_DIRECTORY);
+  }
+}
 
 /** Resolves to `{ uri, width, height }`, with the size in pixels after the EXIF rotation. */
 export async function describePhoto(uri) {
@@ -23,16 +40,11 @@ async function downloadImage({ uri, headers }, filePath) {
 }
 
 /**
- * Copies the stored or remote image `source`, `{ uri, headers? }`, to a temporary file named
- * `fileName`, and resolves to its URI. On Android, the share sheet reads only the cache directory.
+ * Copies the stored or remote JPEG `source`, `{ uri, headers? }`, to a temporary file, and resolves
+ * to its URI. On Android, the share sheet reads only the cache directory.
  */
-export async function exportImage(source, fileName) {
-  const filePath = `${CachesDirectoryPath}/${fileName}`;
-  // iOS does not copy over an existing file.
-  if (await exists(filePath)) {
-    await unlink(filePath);
-  }
-
+export async function exportImage(source) {
+  const filePath = await createTemporaryPath('jpg');
   await (source.uri.startsWith('file:')
     ? copyFile(source.uri, filePath)
     : downloadImage(source, filePath));
