@@ -7,7 +7,7 @@ import { buildLinePath, buildSmoothRingPath } from '../../utils/svgPaths.js';
 import { cameraPropType, holePropType } from '../propTypes.js';
 
 const CORNER_RADIUS_M = 14;
-const ROUGH_WIDTH_M = 46;
+const ROUGH_WIDTH_M = 52;
 const STRIPE_WIDTH_M = 9;
 
 /** In drawing order. `edgeM` is the width of the first cut, fringe or bank around a shape. */
@@ -56,7 +56,7 @@ function HoleDrawingView({ hole, outlines, camera }) {
   const roughPath =
     linePath +
     holeShapes
-      .filter((shape) => shape.type !== 'water')
+      .filter((shape) => ['fairway', 'green'].includes(shape.type))
       .map((shape) => `${buildLinePath(shape.rings[0])}Z`)
       .join('');
   const stripeWidth = STRIPE_WIDTH_M / metersPerPoint;
