@@ -7,6 +7,8 @@ const CORRIDOR_HALF_WIDTH_M = 35;
 const SAMPLE_SPACING_M = 4;
 const MAX_MERGED_GAP_M = 15;
 const MIN_CARRY_M = 90;
+const DIRECT_LINE_HALF_WIDTH_M = 8;
+const CROSSING_MARGIN_M = 25;
 
 /** Returns the located points of `outline` that lie in the corridor of play. */
 function sampleOutline(outline, lineSamples, locatePoint) {
@@ -49,6 +51,19 @@ function classifySide(samples, holeLengthM) {
   return samples.every((sample) => sample.rightM > 1) ? 'right' : 'ahead';
 }
 
+/** Separates the part of a run that a straight shot must carry from what continues alongside. */
+function splitAtCrossings(samples) {
+  const crossingSamples = samples.filter((sample) => sample.gapM <= DIRECT_LINE_HALF_WIDTH_M);
+  if (crossingSamples.every((sample) => sample.gapM > SAMPLE_SPACING_M / 2)) {
+    return [samples];
+  }
+
+  const sideSamples = samples.filter((sample) =>
+    crossingSamples.every(({ alongM }) => Math.abs(alongM - sample.alongM) > CROSSING_MARGIN_M),
+  );
+  return [...splitIntoRuns(crossingSamples), ...splitIntoRuns(sideSamples)];
+}
+
 /**
  * Returns the bunkers and water beside `lineOfPlay` as `{ type, side, samples }`, where `side` is
  * 'left', 'right', 'ahead' or 'long'. Neighbors of one type and side count as one hazard.
@@ -61,7 +76,8 @@ export function findHazards(outlines, lineOfPlay) {
   return HAZARD_TYPES.flatMap((type) => {
     const runs = outlines
       .filter((outline) => outline.type === type)
-      .flatMap((outline) => splitIntoRuns(sampleOutline(outline, lineSamples, locatePoint)));
+      .flatMap((outline) => splitIntoRuns(sampleOutline(outline, lineSamples, locatePoint)))
+      .flatMap(splitAtCrossings);
 
     return ['left', 'right', 'ahead', 'long'].flatMap((side) => {
       const sideSamples = runs

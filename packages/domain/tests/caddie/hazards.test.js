@@ -5,15 +5,19 @@ import { createLocalProjection } from '../../geometry/index.js';
 const { unprojectPoint } = createLocalProjection({ lat: 52, lng: -1 });
 const LINE_OF_PLAY = [0, 400].map((y) => unprojectPoint({ x: 0, y }));
 
-/** Returns a rectangular outline, in meters right of and ahead of the tee. */
+/** Returns an outline from `corners`, in meters right of and ahead of the tee. */
+function buildPolygon(type, corners) {
+  const points = corners.map(([x, y]) => unprojectPoint({ x, y }));
+  return { type, rings: [points.map(({ lat, lng }) => [lng, lat])] };
+}
+
 function buildOutline(type, [minX, maxX], [minY, maxY]) {
-  const corners = [
+  return buildPolygon(type, [
     [minX, minY],
     [maxX, minY],
     [maxX, maxY],
     [minX, maxY],
-  ].map(([x, y]) => unprojectPoint({ x, y }));
-  return { type, rings: [corners.map(({ lat, lng }) => [lng, lat])] };
+  ]);
 }
 
 function measureFrom(alongM, outlines) {
@@ -39,7 +43,23 @@ describe('hazard distances', () => {
 
   test('treats a lake across the whole hole as one hazard', () => {
     expect(measureFrom(0, [buildOutline('water', [-200, 200], [240, 320])])).toEqual([
-      ['water', 'ahead', 240, 322],
+      ['water', 'ahead', 240, 320],
+    ]);
+  });
+
+  test('gives the carry on the line apart from the water that continues alongside', () => {
+    const lake = buildPolygon('water', [
+      [-60, 200],
+      [20, 200],
+      [20, 230],
+      [-15, 230],
+      [-15, 330],
+      [-60, 330],
+    ]);
+
+    expect(measureFrom(0, [lake])).toEqual([
+      ['water', 'ahead', 200, 230],
+      ['water', 'left', expect.any(Number), 332],
     ]);
   });
 

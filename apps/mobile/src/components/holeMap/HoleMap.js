@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Column, Row, SPACING, Text } from '../../design-system/index.js';
+import { Button, Column, Row, SPACING } from '../../design-system/index.js';
 import { useHoleCamera } from '../../hooks/holeMap/useHoleCamera.js';
 import { useHoleLayout } from '../../hooks/holeMap/useHoleLayout.js';
 import { useImagery } from '../../hooks/holeMap/useImagery.js';
@@ -22,7 +22,6 @@ const NOTICE_HEIGHT = 56;
 // Google's logo and copyright line occupy the bottom 40 points, so nothing opaque goes there.
 const styles = StyleSheet.create({
   panels: { position: 'absolute', left: SPACING.md, right: SPACING.md, bottom: 40 },
-  credit: { position: 'absolute', right: SPACING.md, pointerEvents: 'none' },
 });
 
 /** The map of the round's current hole in a view of `size`. Key it by hole to reset the target. */
@@ -85,16 +84,6 @@ export function HoleMap({ round, course, size }) {
           )}
         </Column>
       </Row>
-      {course.attribution && (
-        <Text
-          variant="caption"
-          color="onHero"
-          maxFontSizeMultiplier={1}
-          style={[styles.credit, { bottom: imagery.isShown ? 28 : SPACING.sm }]}
-        >
-          {course.attribution}
-        </Text>
-      )}
     </>
   );
 }

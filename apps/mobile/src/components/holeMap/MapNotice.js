@@ -55,7 +55,7 @@ export function MapNotice({ hole, nextHole, onGoToHole }) {
 }
 
 MapNotice.propTypes = {
-  hole: holePropType.isRequired,
+  hole: holePropType,
   nextHole: holePropType,
-  onGoToHole: PropTypes.func.isRequired,
+  onGoToHole: PropTypes.func,
 };

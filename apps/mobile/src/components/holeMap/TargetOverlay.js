@@ -9,10 +9,10 @@ import { createScreenProjection } from '../../utils/mapCamera.js';
 import { buildLinePath } from '../../utils/svgPaths.js';
 import { cameraPropType, holeLayoutPropType } from '../propTypes.js';
 import { DistanceTag } from './DistanceTag.js';
+import { PlayerDot, StartDot } from './MapDots.js';
 
-const PLAYER_COLOR = '#2F7BF5';
 const MIN_TAG_SPACING = 62;
-const { white, orange, navy } = BRAND_COLORS;
+const { white, orange } = BRAND_COLORS;
 
 const styles = StyleSheet.create({
   marks: { position: 'absolute', pointerEvents: 'none' },
@@ -61,17 +61,7 @@ export function TargetOverlay({ layout, camera }) {
               strokeWidth={2.5}
             />
             <Circle testID="target" cx={targetXy.x} cy={targetXy.y} r={4} fill={orange} />
-            {!caddie.isFromTee && (
-              <Circle cx={originXy.x} cy={originXy.y} r={19} fill={white} fillOpacity={0.25} />
-            )}
-            <Circle
-              cx={originXy.x}
-              cy={originXy.y}
-              r={caddie.isFromTee ? 6 : 9}
-              fill={caddie.isFromTee ? navy : PLAYER_COLOR}
-              stroke={white}
-              strokeWidth={3}
-            />
+            {caddie.isFromTee ? <StartDot {...originXy} /> : <PlayerDot {...originXy} />}
           </Svg>
           {target !== greenCenter && (
             <ThemeContext value={THEMES.light}>

@@ -1,6 +1,5 @@
 import { getTeePoint } from '@pipit/domain/courses';
 import { useMemo } from 'react';
-import { SPACING, Text } from '../../design-system/index.js';
 import { useImagery } from '../../hooks/holeMap/useImagery.js';
 import { useLocation } from '../../hooks/useLocation.js';
 import { createScreenProjection, fitCamera } from '../../utils/mapCamera.js';
@@ -50,20 +49,6 @@ export function HoleView({ measure: { round, course, start, end }, hole, viewpor
     <>
       <HoleBackground course={course} hole={hole} camera={camera} imagery={imagery} />
       <LiveShotLine start={start} end={end} camera={camera} />
-      {course.attribution && (
-        <Text
-          variant="caption"
-          color="onHero"
-          maxFontSizeMultiplier={1}
-          style={{
-            position: 'absolute',
-            right: SPACING.md,
-            bottom: imagery.isShown ? 28 : SPACING.sm,
-          }}
-        >
-          {course.attribution}
-        </Text>
-      )}
     </>
   );
 }

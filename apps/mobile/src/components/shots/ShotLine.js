@@ -1,11 +1,9 @@
 import PropTypes from 'prop-types';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { BRAND_COLORS } from '../../design-system/index.js';
 import { buildLinePath } from '../../utils/svgPaths.js';
+import { PlayerDot, StartDot } from '../holeMap/MapDots.js';
 import { viewportPropType } from './propTypes.js';
-
-const PLAYER_COLOR = '#2F7BF5';
-const { white, orange, navy } = BRAND_COLORS;
 
 /** The line from a shot's start to the player, or to the ball once `hasLanded`. */
 export function ShotLine({ startXy, endXy, hasLanded, viewport }) {
@@ -19,28 +17,14 @@ export function ShotLine({ startXy, endXy, hasLanded, viewport }) {
       {startXy && endXy && (
         <Path
           d={buildLinePath([startXy, endXy])}
-          stroke={white}
+          stroke={BRAND_COLORS.white}
           strokeWidth={3.5}
           strokeDasharray={hasLanded ? undefined : '1 8'}
           strokeLinecap="round"
         />
       )}
-      {startXy && (
-        <Circle cx={startXy.x} cy={startXy.y} r={6} fill={navy} stroke={white} strokeWidth={3} />
-      )}
-      {endXy && (
-        <>
-          <Circle cx={endXy.x} cy={endXy.y} r={19} fill={white} fillOpacity={0.25} />
-          <Circle
-            cx={endXy.x}
-            cy={endXy.y}
-            r={9}
-            fill={hasLanded ? orange : PLAYER_COLOR}
-            stroke={white}
-            strokeWidth={3}
-          />
-        </>
-      )}
+      {startXy && <StartDot {...startXy} />}
+      {endXy && <PlayerDot {...endXy} color={hasLanded ? BRAND_COLORS.orange : undefined} />}
     </Svg>
   );
 }

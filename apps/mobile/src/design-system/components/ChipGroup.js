@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { optionsPropType, optionValuePropType } from '../optionsPropType.js';
 import { createStyleHook } from '../theming.js';
-import { RADII, SPACING } from '../tokens.js';
+import { RADII, SPACING, TOUCH_SIZE } from '../tokens.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -12,6 +12,8 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
   touchArea: { paddingVertical: SPACING.xs, maxWidth: '100%' },
   chip: {
     minHeight: 40,
+    minWidth: TOUCH_SIZE,
+    justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: RADII.pill,
     borderWidth,

@@ -48,7 +48,11 @@ export function createRoundSync({ api, outbox, roundStore }) {
    * had acknowledged, as after a restore from backup, the phone's copy is uploaded again.
    */
   async function downloadRound(roundId) {
-    const syncedRound = isUploading(roundId) ? undefined : getLocalRound(roundId);
+    if (isUploading(roundId) && getLocalRound(roundId)) {
+      return;
+    }
+
+    const syncedRound = getLocalRound(roundId);
     try {
       const serverRound = await api.get(`/rounds/${roundId}`);
       const isUnedited = syncedRound !== undefined && syncedRound === getLocalRound(roundId);
