@@ -69,6 +69,16 @@ describe('Take a photo', () => {
     expect(await screen.findByText('No camera found')).toBeOnTheScreen();
   });
 
+  test('offers the library when the camera is unavailable', async () => {
+    camera.permission = 'denied';
+    await pressButton('Take a photo');
+
+    await pressButton('Choose from your library');
+    await pressButton('Photo 1');
+
+    expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+  });
+
   test('restarts a camera that failed', async () => {
     await pressButton('Take a photo');
     await fireEvent(await screen.findByTestId('camera'), 'error');
@@ -132,6 +142,16 @@ describe('Choose a photo', () => {
     await screen.findByLabelText('Photo 2');
 
     expect(screen.getAllByLabelText(/^Photo \d/)).toHaveLength(2);
+  });
+
+  test('offers the camera when the library is empty', async () => {
+    photoLibrary.assets.photo = [];
+    await pressButton('Choose a photo');
+    await screen.findByText('No photos here');
+
+    await pressButton('Take a photo');
+
+    expect(await screen.findByRole('button', { name: 'Shutter' })).toBeOnTheScreen();
   });
 
   test('retries a library that could not be read', async () => {

@@ -45,9 +45,10 @@ function GridSkeleton() {
 /**
  * The phone's photos or videos, for a `Screen` with `isScrollable={false}`. It asks for permission,
  * and `deniedMessage` says what that is for. The pressed tile is busy until `onSelect(asset)`
- * settles. A rejection shows as a toast, and `errorMessages` adds messages by code.
+ * settles. A rejection shows as a toast, and `errorMessages` adds messages by code. An empty library
+ * offers `emptyAction`, `{ actionLabel, onAction }`.
  */
-export function LibraryGrid({ mediaType, deniedMessage, errorMessages, onSelect }) {
+export function LibraryGrid({ mediaType, deniedMessage, errorMessages, emptyAction, onSelect }) {
   const { photoLibrary } = usePlatform();
   const permission = useMediaPermission(photoLibrary, mediaType);
   const query = useLibraryAssets(mediaType, permission);
@@ -117,6 +118,7 @@ export function LibraryGrid({ mediaType, deniedMessage, errorMessages, onSelect 
                 ? `Tap Allow more to choose the ${pluralName} that Pipit can use.`
                 : `The ${pluralName} on your phone will show up here.`
             }
+            {...emptyAction}
           />
         ) : (
           <QueryFallback query={query} errorTitle={`Couldn't open your ${pluralName}`}>
@@ -133,5 +135,6 @@ LibraryGrid.propTypes = {
   mediaType: PropTypes.oneOf(['photo', 'video']).isRequired,
   deniedMessage: PropTypes.string.isRequired,
   errorMessages: PropTypes.objectOf(PropTypes.string),
+  emptyAction: PropTypes.shape({ actionLabel: PropTypes.string, onAction: PropTypes.func }),
   onSelect: PropTypes.func.isRequired,
 };

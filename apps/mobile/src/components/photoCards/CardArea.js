@@ -1,16 +1,23 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADII } from '../../design-system/index.js';
+import { View } from 'react-native';
+import { createStyleHook, RADII } from '../../design-system/index.js';
 import { CARD_ASPECT_RATIO } from './frames/cardUnits.js';
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors, borderWidth }) => ({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  card: { position: 'absolute', overflow: 'hidden', borderRadius: RADII.card },
-});
+  card: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    borderWidth,
+    borderColor: colors.border,
+  },
+}));
 
 /** Takes the free space of a screen, and renders `children(width)` as the largest card that fits. */
 export function CardArea({ children }) {
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
 
   const handleLayout = ({ nativeEvent: { layout } }) => {

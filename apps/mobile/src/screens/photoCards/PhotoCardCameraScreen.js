@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import { Viewfinder } from '../../components/media/Viewfinder.js';
 import {
@@ -29,6 +30,7 @@ const useStyles = createStyleHook(({ colors }) => ({
 
 export function PhotoCardCameraScreen() {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const camera = useCamera('photo');
   const deliverPhoto = usePhotoDelivery();
@@ -42,10 +44,21 @@ export function PhotoCardCameraScreen() {
     { messages: MESSAGES },
   );
 
+  const footer = camera.isUnavailable && (
+    <Button
+      label="Choose from your library"
+      icon="images-outline"
+      variant="secondary"
+      isFlexible
+      onPress={() => navigation.replace('PhotoCardLibrary')}
+    />
+  );
+
   return (
     <Screen
       header={<Header title="Take a photo" isHero={isAvailable} />}
       hasHeroHeader={isAvailable}
+      footer={footer}
       isScrollable={false}
       contentStyle={isAvailable && styles.content}
     >

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { LibraryGrid } from '../../components/media/LibraryGrid.js';
 import { usePlatform } from '../../context/PlatformContext.js';
 import { Header, Screen } from '../../design-system/index.js';
@@ -9,6 +10,7 @@ const MESSAGES = {
 };
 
 export function PhotoCardLibraryScreen() {
+  const navigation = useNavigation();
   const { photoLibrary } = usePlatform();
   const deliverPhoto = usePhotoDelivery();
 
@@ -23,6 +25,10 @@ export function PhotoCardLibraryScreen() {
         mediaType="photo"
         deniedMessage="Allow Pipit to see your photos in Settings to put one on your scorecard."
         errorMessages={MESSAGES}
+        emptyAction={{
+          actionLabel: 'Take a photo',
+          onAction: () => navigation.replace('PhotoCardCamera'),
+        }}
         onSelect={handleSelect}
       />
     </Screen>

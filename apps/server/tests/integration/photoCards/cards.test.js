@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { deleteMedia } from '../../../jobs/mediaDeletion.job.js';
 import { MEDIA_DELETION_QUEUE } from '../../../lib/jobQueue.js';
 import { setUpTestServer } from '../../support/testServer.js';
-import { createCard, createPlayer, listCards, listMediaFiles, putCard } from './uploads.js';
+import { createCard, createPlayer, expectMediaFiles, listCards, putCard } from './uploads.js';
 
 const server = setUpTestServer();
 let player;
@@ -72,7 +72,7 @@ describe('DELETE /photo-cards/:id', () => {
     await player.api.delete(`/photo-cards/${card.id}`);
     await runMediaDeletionJobs();
 
-    await expect.poll(() => listMediaFiles(server, player)).toEqual([`${otherCard.id}.jpg`]);
+    await expectMediaFiles(server, player).toEqual([`${otherCard.id}.jpg`]);
   });
 
   test('succeeds when repeated', async () => {
@@ -110,6 +110,6 @@ describe('DELETE /rounds/:id', () => {
     await player.api.delete(`/rounds/${player.roundId}`);
     await runMediaDeletionJobs();
 
-    await expect.poll(() => listMediaFiles(server, player)).toEqual([]);
+    await expectMediaFiles(server, player).toEqual([]);
   });
 });

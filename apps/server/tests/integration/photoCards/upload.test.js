@@ -8,8 +8,8 @@ import {
   createCard,
   createImage,
   createPlayer,
+  expectMediaFiles,
   listCards,
-  listMediaFiles,
   putCard,
 } from './uploads.js';
 
@@ -49,7 +49,7 @@ describe('PUT /photo-cards/:id', () => {
 
     await Promise.all(createRange(1, 5).map(() => createCard(player, { id })));
 
-    await expect.poll(() => listMediaFiles(server, player)).toEqual([`${id}.jpg`]);
+    await expectMediaFiles(server, player).toEqual([`${id}.jpg`]);
   });
 
   test('removes the location from the image', async () => {
@@ -121,7 +121,7 @@ describe('PUT /photo-cards/:id', () => {
   ])('leaves no file after refusing %s', async (description, fields) => {
     await putCard(player, fields);
 
-    await expect.poll(() => listMediaFiles(server, player)).toEqual([]);
+    await expectMediaFiles(server, player).toEqual([]);
   });
 
   test('refuses the 51st card of a round', async () => {

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { nanoid } from 'nanoid';
 import sharp from 'sharp';
+import { expect } from 'vitest';
 import { createRound, createUser } from '../../support/factories.js';
 
 /** Returns a sharp pipeline for a plain image. */
@@ -32,7 +33,7 @@ export async function listCards(player) {
 }
 
 /** Returns the names of the files of `player`, and of all uploads in progress. */
-export async function listMediaFiles(server, player) {
+async function listMediaFiles(server, player) {
   const entries = await readdir(server.config.mediaDirectory, {
     recursive: true,
     withFileTypes: true,
@@ -41,4 +42,9 @@ export async function listMediaFiles(server, player) {
     .filter((entry) => entry.isFile())
     .filter(({ parentPath }) => parentPath.includes(player.id) || parentPath.endsWith('temporary'))
     .map((entry) => entry.name);
+}
+
+/** Returns an assertion on `listMediaFiles` that retries, as an upload is deleted after its response. */
+export function expectMediaFiles(server, player) {
+  return expect.poll(() => listMediaFiles(server, player), { timeout: 30_000 });
 }

@@ -7,7 +7,7 @@ import { CARD_SIZE, CardScaleContext } from './cardUnits.js';
 
 const SKY_COLOR = '#9CCBEA';
 const CLOUD_PATH = 'M10 30a10 10 0 0 1 2-20 16 16 0 0 1 29-3 12 12 0 0 1 16 7 8 8 0 0 1 1 16z';
-const CLOUD_TRANSFORMS = ['translate(40 98)', 'translate(296 62) scale(0.75)'];
+const CLOUD_TRANSFORMS = ['translate(40 98)', 'translate(288 40) scale(0.75)'];
 
 const styles = StyleSheet.create({
   sky: { position: 'absolute', inset: 0, justifyContent: 'flex-end', backgroundColor: SKY_COLOR },

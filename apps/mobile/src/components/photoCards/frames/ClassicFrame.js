@@ -13,7 +13,7 @@ const ROWS = [
   { field: 'strokes', label: 'Score', color: 'text' },
 ];
 
-const SUMMARY_HEIGHT = 60;
+const SUMMARY_HEIGHT = 57;
 const NINE_HEIGHT = 62;
 const MARGIN = 10;
 
@@ -30,14 +30,14 @@ const STYLES = {
     borderWidth: MARGIN,
     borderColor: BRAND_COLORS.white,
   },
-  // The panel overlaps the paper's margin and the photo, so that rounding leaves no seam.
+  // The panel overlaps the paper's margin and, by its padding, the photo. Rounding leaves no seam.
   panel: {
     margin: -MARGIN,
     paddingHorizontal: MARGIN,
     paddingBottom: 5,
     backgroundColor: BRAND_COLORS.white,
   },
-  summary: { minHeight: SUMMARY_HEIGHT - 3, gap: 10, paddingHorizontal: 8, paddingVertical: 4 },
+  summary: { minHeight: SUMMARY_HEIGHT, gap: 10, paddingHorizontal: 8, paddingVertical: 4 },
   result: { gap: 4 },
   nine: { height: NINE_HEIGHT },
   row: { paddingLeft: 8, paddingRight: 2 },
@@ -70,7 +70,7 @@ export function ClassicFrame({ content }) {
             </Row>
           </Row>
           {content.nines.map((holes) => (
-            <View key={holes[0].number}>
+            <View key={holes[0].number} style={styles.nine}>
               {ROWS.map(({ field, label, color }) => (
                 <Row key={field} style={[styles.row, styles[field]]}>
                   <CardText size={9.5} font="semibold" color={color} style={styles.label}>

@@ -12,7 +12,7 @@ const STYLES = {
     position: 'absolute',
     top: 14,
     left: 14,
-    maxWidth: 290,
+    maxWidth: 272,
     gap: 10,
     paddingLeft: 12,
     paddingRight: 14,
