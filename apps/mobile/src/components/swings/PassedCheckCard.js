@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, ListRow, SPACING } from '../../design-system/index.js';
+import { checkPropType } from './propTypes.js';
+import { RangeGauge } from './RangeGauge.js';
+import { formatTempo } from './swingText.js';
+
+const styles = StyleSheet.create({
+  gauge: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});
+
+function describeResult({ value, unit, range }) {
+  if (unit === 'ratio') {
+    return formatTempo(value);
+  }
+  // A check also passes when it misses its range by less than the measurement noise.
+  return value < range.min || value > range.max ? 'Close' : 'In range';
+}
+
+/** What was good in a check. Pressing it shows the measurement. */
+export function PassedCheckCard({ check }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        title={check.title}
+        value={describeResult(check)}
+        leading={<Icon name="checkmark-circle" color="success" />}
+        trailing={
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
+        }
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.gauge}>
+          <RangeGauge check={check} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+PassedCheckCard.propTypes = { check: checkPropType.isRequired };

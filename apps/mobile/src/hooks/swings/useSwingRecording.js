@@ -1,0 +1,71 @@
+import { MAX_SWING_DURATION_MS } from '@pipit/domain/swings';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFeedback } from '../../context/FeedbackContext.js';
+import { AppError } from '../../services/errors.js';
+
+const MESSAGES = {
+  RECORDING_FAILED: "Couldn't record. Check that your phone has free space and try again.",
+};
+
+/**
+ * Counts down, records with `camera` from `useCamera`, and calls `onRecorded({ uri, mimeType })`.
+ * `remainingSeconds` is null while idle and 0 while recording. An interrupted camera cancels both.
+ */
+export function useSwingRecording(camera, onRecorded) {
+  const { showError } = useFeedback();
+  const recordingRef = useRef(null);
+  const [remainingSeconds, setRemainingSeconds] = useState(null);
+  const isRecording = remainingSeconds === 0;
+
+  if (remainingSeconds !== null && !camera.isReady) {
+    setRemainingSeconds(null);
+  }
+
+  function handleFailure(cause) {
+    setRemainingSeconds(null);
+    showError(new AppError('RECORDING_FAILED', 'Cannot record a video', { cause }), MESSAGES);
+  }
+
+  const recordClip = useEffectEvent(async (signal) => {
+    try {
+      recordingRef.current = camera.startRecording({ maxDurationMs: MAX_SWING_DURATION_MS });
+      const recording = await recordingRef.current;
+      const clip = await recording.result;
+      if (!signal.aborted) {
+        setRemainingSeconds(null);
+        onRecorded(clip);
+      }
+    } catch (cause) {
+      handleFailure(cause);
+    }
+  });
+
+  useEffect(() => {
+    if (!remainingSeconds) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [remainingSeconds]);
+
+  useEffect(() => {
+    if (!isRecording) {
+      return undefined;
+    }
+    const abortController = new AbortController();
+    recordClip(abortController.signal);
+    return () => {
+      abortController.abort();
+      // Cancelling an ended recording changes nothing, and `recordClip` reports a failed one.
+      recordingRef.current?.then((recording) => recording.cancel()).catch(() => {});
+    };
+  }, [isRecording]);
+
+  return {
+    remainingSeconds,
+    startCountdown: setRemainingSeconds,
+    cancelCountdown: () => setRemainingSeconds(null),
+    stopRecording: () =>
+      recordingRef.current.then((recording) => recording.stop()).catch(handleFailure),
+  };
+}
