@@ -14,6 +14,12 @@ CREATE FUNCTION split_search_words(search_text text) RETURNS text[]
     ''
   );
 
+CREATE FUNCTION join_search_words(search_text text) RETURNS text
+  IMMUTABLE STRICT PARALLEL SAFE
+  RETURN ' ' || array_to_string(split_search_words(search_text), ' ');
+
+COMMENT ON FUNCTION join_search_words IS 'A space precedes each word, so a substring search finds word starts';
+
 CREATE FUNCTION list_word_prefixes(words text[]) RETURNS text[]
   IMMUTABLE STRICT PARALLEL SAFE COST 10000
   RETURN ARRAY(
@@ -39,6 +45,7 @@ CREATE FUNCTION project_to_unit_sphere(lat double precision, lng double precisio
 ALTER TABLE courses
   ADD COLUMN search_words text[] NOT NULL
     GENERATED ALWAYS AS (split_search_words(name || ' ' || coalesce(town, ''))) STORED,
+  ADD COLUMN search_name text NOT NULL GENERATED ALWAYS AS (join_search_words(name)) STORED,
   ADD COLUMN sphere_position cube
     GENERATED ALWAYS AS (project_to_unit_sphere(lat, lng)) STORED;
 

@@ -39,6 +39,9 @@ describe('GET /courses', () => {
     ['other letter case', 'HERON lakes', 'Heron Lakes Golf Club'],
     ['the town', 'ashby', 'Heron Lakes Golf Club'],
     ['generic words that the name lacks', 'the heron lakes golf course', 'Heron Lakes Golf Club'],
+    ['a generic word still being typed', 'heron lakes cou', 'Heron Lakes Golf Club'],
+    ['generic words alone', 'golf club', 'Heron Lakes Golf Club'],
+    ['its first letter', 'h', 'Heron Lakes Golf Club'],
     ['a doubled letter', 'herron lakes', 'Heron Lakes Golf Club'],
     ['transposed letters', 'hreon', 'Heron Lakes Golf Club'],
     ['a typo followed by a prefix', 'haron la', 'Heron Lakes Golf Club'],
@@ -52,6 +55,16 @@ describe('GET /courses', () => {
 
   test.each(['%', "'; DROP TABLE courses; --", 'zzzzzz'])('finds nothing for %s', async (q) => {
     expect(await searchNames({ q })).toEqual([]);
+  });
+
+  test('lists a match in the name before a nearer match in the town', async () => {
+    await createCatalogCourse(server, { name: 'Cliff Top', town: 'Sandwich', lat: 0, lng: 170 });
+    await createCatalogCourse(server, { name: 'Sandwich Bay', lat: 1, lng: 170 });
+
+    expect(await searchNames({ q: 'sandwich', lat: 0, lng: 170 })).toEqual([
+      'Sandwich Bay',
+      'Cliff Top',
+    ]);
   });
 
   test('orders courses by distance from the position', async () => {
