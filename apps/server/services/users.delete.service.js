@@ -1,5 +1,6 @@
 import { enqueueMediaDeletion, getUserMediaPath } from '../lib/mediaStore.js';
 import { reauthenticateUser } from './credentials.service.js';
+import { removeUserFromEvents } from './events.account.service.js';
 import { lockUser } from './users.service.js';
 
 /** Deletes the courses that deleted users added and that nobody uses any longer. */
@@ -20,13 +21,15 @@ export async function deleteUser(dependencies, userId, proof) {
 
   const deletion = await database.runTransaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
+    const eventIds = await removeUserFromEvents(transaction, userId);
     // Every table of a user's own data cascades from this row.
     await transaction.queryRows('DELETE FROM users WHERE id = $1', [userId]);
     await deleteUnusedCourses(transaction);
     await enqueueMediaDeletion(jobQueue, transaction, [getUserMediaPath(userId)]);
-    return { user };
+    return { user, eventIds };
   });
 
   realtime.disconnectUser(userId);
+  deletion.eventIds.forEach((eventId) => realtime.publishEventChange(eventId));
   return deletion.user;
 }

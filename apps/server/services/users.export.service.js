@@ -1,7 +1,10 @@
 import { buildCard } from '@pipit/domain/rounds';
 import { formatCsv } from '../lib/csv.js';
+import { exportUserBookings } from './bookings.export.service.js';
+import { exportUserEvents } from './events.account.service.js';
 import { listIdentities } from './identities.service.js';
 import { loadRounds } from './rounds.read.service.js';
+import { exportUserShots } from './shots.export.service.js';
 import { getUser } from './users.service.js';
 
 const EXPORTS_BY_USER = { name: 'exports-by-user', attemptCount: 30, windowSeconds: 3600 };
@@ -35,6 +38,41 @@ async function loadUserRounds(database, userId) {
   );
 }
 
+async function exportUserCourses(database, userId) {
+  const courses = await database.queryRows(
+    `SELECT id, name, lat, lng,
+            (SELECT json_agg(
+               json_build_object('number', number, 'par', par, 'strokeIndex', stroke_index)
+               ORDER BY number
+             ) FROM course_holes WHERE course_id = courses.id) AS holes
+     FROM courses WHERE author_id = $1 ORDER BY name, id`,
+    [userId],
+  );
+  const scorecards = await database.queryRows(
+    `SELECT course_id AS "courseId", holes
+     FROM player_scorecards WHERE user_id = $1 ORDER BY course_id`,
+    [userId],
+  );
+  return { courses, scorecards };
+}
+
+async function exportUserMedia(database, userId) {
+  const swings = await database.queryRows(
+    `SELECT id, status, created_at AS "createdAt", camera_view AS "cameraView", handedness, tempo,
+            phases, CASE WHEN video IS NOT NULL THEN format('/swings/%s/video', id) END AS "videoPath"
+     FROM swings WHERE user_id = $1 ORDER BY created_at, id`,
+    [userId],
+  );
+  const photoCards = await database.queryRows(
+    `SELECT id, round_id AS "roundId", frame_id AS "frameId", created_at AS "createdAt",
+            format('/photo-cards/%s/image', id) AS "imagePath"
+     FROM photo_cards WHERE round_id IN (SELECT id FROM rounds WHERE user_id = $1)
+     ORDER BY created_at, id`,
+    [userId],
+  );
+  return { swings, photoCards };
+}
+
 /** Returns everything that is stored about `userId`, except secrets and the bytes of media files. */
 export async function exportUserData({ database, rateLimiter }, userId) {
   await rateLimiter.consumeAttempt(EXPORTS_BY_USER, userId);
@@ -44,6 +82,11 @@ export async function exportUserData({ database, rateLimiter }, userId) {
     user: await getUser({ database }, userId),
     identities: await listIdentities({ database }, userId),
     rounds: await loadUserRounds(database, userId),
+    ...(await exportUserCourses(database, userId)),
+    ...(await exportUserShots(database, userId)),
+    ...(await exportUserEvents(database, userId)),
+    ...(await exportUserBookings(database, userId)),
+    ...(await exportUserMedia(database, userId)),
   };
 }
 
