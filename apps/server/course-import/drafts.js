@@ -67,6 +67,7 @@ export function convertDraftToCourse(draft) {
     lng,
     holeCount: holes.length || null,
     par: sumBy(holes, (hole) => hole.par) || null,
+    hasImportedPars: holes.length > 0,
     hasMap,
     hasVideo: false,
     hasCheckin: draft.hasCheckin,

@@ -32,18 +32,21 @@ function throwCourseNotFound(courseId) {
   throw new NotFoundError('COURSE_NOT_FOUND', `courseId ${courseId} was not found`);
 }
 
-/** Returns the holes that the user supplied for the course, or else those of their latest event on it. */
+/** Returns the holes that the user supplied for the course, or else their event's organizer did. */
 async function findScorecardHoles(database, userId, courseId) {
-  const { holes } = await database.queryRow(
-    `SELECT coalesce(
-       (SELECT holes::jsonb FROM player_scorecards WHERE user_id = $1 AND course_id = $2),
-       (SELECT holes FROM events JOIN event_members ON event_id = events.id
-        WHERE user_id = $1 AND course_id = $2
-        ORDER BY hole_count DESC, created_at DESC LIMIT 1)
-     ) AS holes`,
+  const scorecard = await database.queryRow(
+    `SELECT holes FROM player_scorecards
+     WHERE course_id = $2 AND user_id IN (
+       SELECT $1
+       UNION ALL
+       SELECT organizer_id FROM events JOIN event_members ON event_id = events.id
+       WHERE user_id = $1 AND course_id = $2
+     )
+     ORDER BY user_id = $1 DESC, user_id
+     LIMIT 1`,
     [userId, courseId],
   );
-  return holes;
+  return scorecard?.holes;
 }
 
 /** Returns a course with its tee sets and holes, without the large outlines and terrain. */
@@ -51,13 +54,14 @@ export async function getCourseCard({ database }, userId, courseId) {
   const course =
     (await database.queryRow(
       `SELECT ${COURSE_SUMMARY_COLUMNS}, time_zone AS "timeZone", attribution, tee_sets AS "teeSets",
+              hole_count IS NOT NULL AND NOT is_user_added AS "hasImportedPars",
               (SELECT coalesce(json_agg(${HOLE_JSON_SQL} ORDER BY number), '[]')
                FROM course_holes WHERE course_id = courses.id) AS holes
        FROM courses
        WHERE id = $2 AND ${IS_COURSE_VISIBLE_SQL}`,
       [userId, courseId],
     )) ?? throwCourseNotFound(courseId);
-  if (hasStrokeIndexes(course.holes)) {
+  if (course.hasImportedPars && hasStrokeIndexes(course.holes)) {
     return course;
   }
 

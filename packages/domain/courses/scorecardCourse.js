@@ -20,11 +20,11 @@ export function buildUnmappedHole({ number, par, strokeIndex }) {
 }
 
 /**
- * Returns `course` with its gaps filled from a player's `scorecardHoles`: all holes when it has
- * none, or the stroke indexes when any is missing. Complete imported data is never overridden.
+ * Returns `course` with a player's `scorecardHoles` applied: as its holes when it has no imported
+ * pars, or as its stroke indexes when any is missing. Complete imported data is never overridden.
  */
 export function applyScorecard(course, scorecardHoles) {
-  if (course.holes.length === 0) {
+  if (!course.hasImportedPars) {
     const holes = scorecardHoles.map(buildUnmappedHole).sort((a, b) => a.number - b.number);
     return { ...course, holes, holeCount: holes.length, par: sumBy(holes, (hole) => hole.par) };
   }
@@ -49,6 +49,7 @@ export function buildScorecardCourse({ id, name, lat, lng, holes }) {
     lat,
     lng,
     timeZone: null,
+    hasImportedPars: false,
     hasMap: false,
     hasVideo: false,
     hasCheckin: false,

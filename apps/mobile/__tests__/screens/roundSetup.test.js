@@ -105,7 +105,14 @@ describe('Round Setup', () => {
   });
 
   test('asks for the pars of a catalog course', async () => {
-    const course = { ...COURSE, hasMap: false, holeCount: null, par: null, holes: [] };
+    const course = {
+      ...COURSE,
+      hasImportedPars: false,
+      hasMap: false,
+      holeCount: null,
+      par: null,
+      holes: [],
+    };
     const device = await openRoundSetup(createTestDevice({ course }));
 
     await pressButton('Add the pars');

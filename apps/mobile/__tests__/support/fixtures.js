@@ -40,6 +40,7 @@ export const COURSE = {
   timeZone: 'Europe/London',
   holeCount: 18,
   par: 72,
+  hasImportedPars: true,
   hasMap: true,
   hasVideo: false,
   hasCheckin: false,

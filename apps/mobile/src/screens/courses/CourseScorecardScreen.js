@@ -9,19 +9,19 @@ import { useScorecardDraft } from '../../hooks/courses/useScorecardDraft.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
 
-/** Asks for the pars of a loaded course that has none, or else for its missing stroke indexes. */
+/** Edits the pars of a loaded course that has no imported ones, or else its stroke indexes. */
 export function CourseScorecardScreen() {
   const { courseId } = useRoute().params;
   const { courseStore } = useSession();
   const selectCourse = useCourseSelection();
   const course = useCourse(courseId).data;
-  const hasPars = course.holes.length > 0;
+  const { hasImportedPars } = course;
   const draft = useScorecardDraft(course.holes);
   const save = useAction(
     async () => {
       await courseStore.saveScorecard(
         courseId,
-        draft.validateHoles({ needsStrokeIndexes: hasPars }),
+        draft.validateHoles({ needsStrokeIndexes: hasImportedPars }),
       );
       selectCourse(courseId);
     },
@@ -37,13 +37,16 @@ export function CourseScorecardScreen() {
   );
 
   return (
-    <Screen header={<Header title={hasPars ? 'Stroke indexes' : 'Course pars'} />} footer={footer}>
+    <Screen
+      header={<Header title={hasImportedPars ? 'Stroke indexes' : 'Course pars'} />}
+      footer={footer}
+    >
       <Text color="textSecondary">
-        {hasPars
+        {hasImportedPars
           ? `Handicap strokes go to the hardest holes first. Copy the SI or HCP row from the ${course.name} scorecard.`
           : `Copy the pars from the ${course.name} scorecard. You only need to do this once.`}
       </Text>
-      <ScorecardEditor draft={draft} hasFixedPars={hasPars} />
+      <ScorecardEditor draft={draft} hasFixedPars={hasImportedPars} />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import {
   Field,
   Header,
   ListGroup,
+  ListRow,
   ListSkeleton,
   RADII,
   Screen,
@@ -51,6 +52,14 @@ function RoundSetupForm({ course, eventId, onEditScorecard }) {
     <Screen header={<Header title={TITLE} />} footer={footer}>
       <ListGroup>
         <CourseRow course={course} />
+        {!course.hasImportedPars && !event && (
+          <ListRow
+            icon="create-outline"
+            title="Edit the pars"
+            value={`Par ${course.par}`}
+            onPress={onEditScorecard}
+          />
+        )}
       </ListGroup>
       {booking && (
         <Banner

@@ -73,11 +73,38 @@ describe('PUT /courses/:id/scorecard', () => {
     expect((await otherUser.api.get(`/courses/${course.id}`)).body.holes).toEqual([]);
   });
 
-  test('fills missing stroke indexes and keeps existing pars', async () => {
+  test('corrects the pars of a course that the player added', async () => {
+    const user = await createUser(server);
+    const course = await createCourse(user);
+
+    const { body } = await user.api
+      .put(`/courses/${course.id}/scorecard`)
+      .send({ holes: buildHoles().with(0, { number: 1, par: 5 }) });
+
+    expect(body.par).toBe(73);
+  });
+
+  test("passes an organizer's pars on to the members of their event", async () => {
+    const course = await createCatalogCourse(server, { name: 'Society Venue' });
+    const [organizer, member] = [await createUser(server), await createUser(server)];
+    await organizer.api.put(`/courses/${course.id}/scorecard`).send({ holes: buildHoles() });
+    const { body: event } = await organizer.api
+      .post('/events')
+      .send({ name: 'Society Day', date: '2027-06-12', courseId: course.id });
+
+    await member.api.post(`/events/${event.id}/members`).send({ role: 'player' });
+
+    expect((await member.api.get(`/courses/${course.id}`)).body.par).toBe(72);
+  });
+
+  test('fills missing stroke indexes and keeps imported pars', async () => {
     const user = await createUser(server);
     const course = await createCourse(user, {
       holes: buildHoles().map(({ number }) => ({ number, par: 3 })),
     });
+    await server.database.queryRows('UPDATE courses SET is_user_added = false WHERE id = $1', [
+      course.id,
+    ]);
 
     const { body } = await user.api
       .put(`/courses/${course.id}/scorecard`)
