@@ -150,7 +150,7 @@ for (const [name, sampleKey, dayCount, title] of [
 
 async function openPoints(phone) {
   await phone.openTab('Settings');
-  await phone.pressButton(/points/i);
+  await phone.pressButton('Points');
 }
 
 test('points from Settings', async ({ openPhone }) => {

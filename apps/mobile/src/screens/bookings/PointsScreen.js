@@ -65,7 +65,7 @@ export function PointsScreen() {
         <StateView
           icon="ribbon-outline"
           title="No points yet"
-          message={`Earn ${CHECKIN_POINTS} points each time you show your pass at a course with check-in.`}
+          message={`Earn ${CHECKIN_POINTS} points a visit at any course with check-in.`}
           actionLabel="See your tee times"
           onAction={() => navigation.navigate('Bookings')}
         />
