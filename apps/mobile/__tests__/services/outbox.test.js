@@ -1,5 +1,5 @@
 import { API_VERSION_HEADER, createRange } from '@pipit/domain/common';
-import { calculateRetryDelayMs } from '../../src/services/outbox/sendOrder.js';
+import { calculateRetryDelayMs, STAGES } from '../../src/services/outbox/sendOrder.js';
 import { throwApiError } from '../support/fakeApi.js';
 import { COURSE, ROUND_SETUP } from '../support/fixtures.js';
 import { createTestDevice } from '../support/testDevice.js';
@@ -61,6 +61,22 @@ describe('outbox order', () => {
     await restoreConnection();
 
     expect([...new Set(listWrites())]).toEqual(['POST /courses']);
+  });
+
+  test.each([
+    [503, 0],
+    [409, 1],
+  ])('after status %i for its tee time, sends a round %i times', async (status, expectedCount) => {
+    const request = { method: 'put', url: '/bookings/tee-time' };
+    await session.outbox.enqueue({
+      entries: [{ key: 'booking', groupId: 'tee-time', stage: STAGES.creation, request }],
+    });
+    await startRound({ bookingId: 'tee-time' });
+    device.api.addRoute('PUT /bookings/:id', () => throwApiError(status, 'FAILED'));
+
+    await restoreConnection();
+
+    expect(device.api.listRequests('PUT /rounds/:id')).toHaveLength(expectedCount);
   });
 
   test('sends only the latest of several edits to one hole', async () => {

@@ -1,5 +1,6 @@
 import { sumBy } from '@pipit/domain/common';
 import { createApiClient } from './apiClient.js';
+import { registerBookingOperation } from './bookingSync.js';
 import { openCourseStore } from './courseStore.js';
 import { watchDeviceState } from './deviceState.js';
 import { openEventServices } from './events/index.js';
@@ -65,6 +66,7 @@ async function openCoreServices({
  */
 export async function openSession(options) {
   const core = await openCoreServices(options);
+  registerBookingOperation(core);
   const [events, shots, swings, photoCards, watch] = await Promise.all([
     openEventServices(core),
     openShotServices(core),

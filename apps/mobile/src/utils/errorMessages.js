@@ -1,4 +1,6 @@
 const MESSAGES = {
+  BOOKING_LIMIT_REACHED: 'You have too many tee times. Delete one first.',
+  BOOKING_READ_ONLY: 'Change this tee time with your booking partner.',
   COURSE_NOT_FOUND: "We couldn't find that course.",
   DATABASE_UNAVAILABLE: 'Pipit is busy right now. Try again in a moment.',
   EMAIL_TAKEN: 'That email already has an account. Try signing in.',

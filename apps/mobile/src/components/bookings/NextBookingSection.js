@@ -2,7 +2,7 @@ import { selectNextBooking } from '@pipit/domain/bookings';
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/AuthContext.js';
 import { Banner, Section } from '../../design-system/index.js';
-import { deleteBooking } from '../../hooks/bookings/bookingSync.js';
+import { deleteBooking } from '../../services/bookingSync.js';
 import { useUpcomingBookings } from '../../hooks/bookings/useUpcomingBookings.js';
 import { useAction } from '../../hooks/useAction.js';
 import { formatShortDate } from './bookingText.js';

@@ -4,7 +4,7 @@ import { describeBooking } from '../../components/bookings/bookingText.js';
 import { useSession } from '../../context/AuthContext.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAction } from '../useAction.js';
-import { deleteBooking } from './bookingSync.js';
+import { deleteBooking } from '../../services/bookingSync.js';
 
 function listChoices(booking, now) {
   if (booking.status === 'cancelled') {

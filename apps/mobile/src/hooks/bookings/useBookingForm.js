@@ -7,7 +7,7 @@ import { useFeedback } from '../../context/FeedbackContext.js';
 import { useCourse } from '../courses/useCourse.js';
 import { useAction } from '../useAction.js';
 import { useDiscardConfirmation } from '../useDiscardConfirmation.js';
-import { deleteBooking, saveBooking } from './bookingSync.js';
+import { deleteBooking, saveBooking } from '../../services/bookingSync.js';
 import { useBookings } from './useBookings.js';
 import { useCurrentTime } from './useCurrentTime.js';
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '../../context/AuthContext.js';
@@ -7,9 +7,8 @@ import { useOutbox } from '../useOutbox.js';
 import {
   applyBookingEntries,
   BOOKINGS_URL,
-  registerBookingOperation,
   selectBookingEntries,
-} from './bookingSync.js';
+} from '../../services/bookingSync.js';
 
 function selectBookingIdsByRoundId({ roundsById }) {
   return Object.fromEntries(
@@ -24,14 +23,11 @@ function selectBookingIdsByRoundId({ roundsById }) {
  * includes the bookings and rounds that are only on this phone.
  */
 export function useBookings() {
-  const session = useSession();
-  const roundState = session.roundStore.store;
+  const roundState = useSession().roundStore.store;
   const bookingIdsByRoundId = useStore(roundState, useShallow(selectBookingIdsByRoundId));
   const deletedRoundIds = useStore(roundState, (state) => state.deletedRoundIds);
   const entries = useOutbox(selectBookingEntries);
   const { data: page, error, dataUpdatedAt, refetch } = useApiQuery(BOOKINGS_URL);
-
-  useEffect(() => registerBookingOperation(session), [session]);
 
   const bookings = useMemo(() => {
     const listRoundIds = (booking) => [

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { useApiQuery } from '../useApiQuery.js';
 import { useIsOnline } from '../useIsOnline.js';
-import { BOOKINGS_URL } from './bookingSync.js';
+import { BOOKINGS_URL } from '../../services/bookingSync.js';
 import { useBookings } from './useBookings.js';
 import { useCurrentTime } from './useCurrentTime.js';
 

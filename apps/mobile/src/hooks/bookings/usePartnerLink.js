@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../../context/AuthContext.js';
 import { useApiQuery } from '../useApiQuery.js';
-import { BOOKINGS_URL } from './bookingSync.js';
+import { BOOKINGS_URL } from '../../services/bookingSync.js';
 
 const LINK_URL = '/booking-link';
 const LINK_QUERY_KEY = [LINK_URL, {}];

@@ -35,14 +35,13 @@ export function useRoundSetup(course, requestedEventId) {
   const { roundStore } = useSession();
   const { handicap } = useUser();
   const events = usePlayableEvents().filter((event) => event.courseId === course.id);
-  const unplayedBooking = useUnplayedBooking();
+  const booking = useUnplayedBooking(course.id);
   const [today] = useState(() => formatIsoDate(Date.now()));
   const [pastRounds] = useState(() =>
     Object.values(roundStore.store.getState().roundsById).sort(compareByLatestStart),
   );
   const [choices, setChoices] = useState(() => ({ id: nanoid(), eventId: requestedEventId }));
 
-  const booking = unplayedBooking?.courseId === course.id ? unplayedBooking : null;
   const event = events.find(({ id, date }) =>
     choices.eventId === undefined ? date === today : id === choices.eventId,
   );

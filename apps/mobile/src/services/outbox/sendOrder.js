@@ -9,20 +9,27 @@ function compareEntries(a, b) {
 }
 
 /**
- * Returns the entry to send next, or undefined. An entry waits while its group is in
- * `deferredGroupIds`, and while the creation of its group or of its `parentGroupId` is queued.
+ * Returns whether `entry` must follow the queued `creation`: that of its own group, of its
+ * `parentGroupId`, or of an optional reference unless the server has refused to create that.
  */
-export function selectNextEntry(entries, deferredGroupIds) {
-  const uncreatedGroupIds = new Set(
-    entries.filter((entry) => entry.stage === STAGES.creation).map((entry) => entry.groupId),
+function dependsOnCreation(entry, creation) {
+  const optionalIds = (entry.optionalFields ?? []).map((field) => entry.request.data[field]);
+  return (
+    (creation.groupId === entry.groupId && entry.stage !== STAGES.creation) ||
+    creation.groupId === entry.parentGroupId ||
+    (optionalIds.includes(creation.groupId) && !creation.rejection)
   );
+}
+
+/** Returns the entry to send next, or undefined. The groups in `deferredGroupIds` wait. */
+export function selectNextEntry(entries, deferredGroupIds) {
+  const creations = entries.filter((entry) => entry.stage === STAGES.creation);
   const isSendable = (entry) =>
     !entry.rejection &&
     !deferredGroupIds.has(entry.groupId) &&
-    !uncreatedGroupIds.has(entry.parentGroupId) &&
-    (entry.stage === STAGES.creation || !uncreatedGroupIds.has(entry.groupId));
+    !creations.some((creation) => dependsOnCreation(entry, creation));
 
-  return entries.filter(isSendable).sort(compareEntries)[0];
+  return [...entries].sort(compareEntries).find(isSendable);
 }
 
 /** Returns an exponential backoff with jitter after `failureCount` consecutive failed flushes. */

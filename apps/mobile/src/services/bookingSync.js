@@ -1,5 +1,5 @@
 import { buildManualBooking, manualBookingSchema } from '@pipit/domain/bookings';
-import { STAGES } from '../../services/outbox/index.js';
+import { STAGES } from './outbox/index.js';
 
 // The query cache stores the server's bookings and passes. Unsent changes stay in the outbox,
 // where an entry has the `booking` to show until then, or null for a deletion.
