@@ -1,6 +1,6 @@
 import { API_VERSION_HEADER } from '@pipit/domain/common';
 import * as fc from 'fast-check';
-import { COURSE, ROUND_SETUP, USER } from '../support/fixtures.js';
+import { COURSE, ROUND_SETUP } from '../support/fixtures.js';
 import { createTestDevice } from '../support/testDevice.js';
 import { openTestSession, restartSession, saveStrokes } from '../support/testSession.js';
 
@@ -57,9 +57,10 @@ async function runScenario(steps, outcomes) {
   const delayedDeliveries = [];
   const runDelayedDeliveries = () =>
     Promise.all(delayedDeliveries.splice(0).map((runDelivery) => runDelivery()));
-  device.api.transport = (deliverRequest) =>
-    NETWORK_OUTCOMES[remainingOutcomes.shift() ?? 'success'](deliverRequest, delayedDeliveries);
-  device.api.addRoute('GET /me', () => USER);
+  device.api.transport = (deliverRequest, { line }) => {
+    const outcome = (line.startsWith('PUT') && remainingOutcomes.shift()) || 'success';
+    return NETWORK_OUTCOMES[outcome](deliverRequest, delayedDeliveries);
+  };
 
   let session = await openTestSession(device);
   await session.roundStore.startRound(COURSE, ROUND_SETUP);
