@@ -30,11 +30,5 @@ function applyDeviceState({ sharedItem, ...state }) {
   document.documentElement.style.textSizeAdjust = `${state.textSizePercent}%`;
 }
 
-// A photo card's text sets `allowFontScaling={false}`, which react-native-web ignores.
-document.head.insertAdjacentHTML(
-  'beforeend',
-  '<style>[data-testid="card-overlay"] { text-size-adjust: 100% }</style>',
-);
-
 applyDeviceState(deviceStore.getState());
 deviceStore.subscribe(applyDeviceState);

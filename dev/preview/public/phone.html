@@ -24,8 +24,9 @@
       #root:empty {
         background: #14213d;
       }
-      /* On a phone, icons and tab labels do not follow the text size. */
+      /* On a phone, icons, tab labels and photo cards do not follow the text size. */
       [style*='Ionicons'],
+      [data-testid='card-overlay'],
       a[role='tab'] {
         text-size-adjust: 100%;
       }

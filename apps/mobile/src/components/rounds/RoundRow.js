@@ -6,6 +6,7 @@ import { formatDate } from '../../utils/dates.js';
 import { formatCount, joinDetails } from '../../utils/format.js';
 import { DateBlock } from '../common/DateBlock.js';
 import { roundPropType } from '../propTypes.js';
+import { SyncBadge } from '../sync/SyncBadge.js';
 
 /** A list row for the summary of an ended round. */
 export function RoundRow({ summary }) {
@@ -38,7 +39,11 @@ export function RoundRow({ summary }) {
       leading={<DateBlock date={summary.startedAt} />}
       trailing={isAbandoned ? <Badge label="Abandoned" /> : score}
       onPress={() => navigation.navigate('RoundSummary', { roundId: summary.id })}
-    />
+    >
+      <Row>
+        <SyncBadge groupId={summary.id} isHiddenWhenSynced />
+      </Row>
+    </ListRow>
   );
 }
 

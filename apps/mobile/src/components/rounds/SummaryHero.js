@@ -1,11 +1,23 @@
 import { formatToPar } from '@pipit/domain/rounds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { Badge, Column, Figure, Row, SPACING, Text } from '../../design-system/index.js';
+import {
+  Badge,
+  Column,
+  Figure,
+  Row,
+  SPACING,
+  Text,
+  ThemeContext,
+  THEMES,
+} from '../../design-system/index.js';
 import { useRoundHistory } from '../../hooks/rounds/useRoundHistory.js';
 import { formatDay } from '../../utils/dates.js';
 import { joinDetails } from '../../utils/format.js';
 import { cardPropType, roundPropType } from '../propTypes.js';
+import { SyncBadge } from '../sync/SyncBadge.js';
 
+/** Enough at 130% text. A name that needs more room than the score leaves gets its own line. */
+const TITLE_LETTER_WIDTH = 21;
 const MIN_PLAYING_MINUTES = 20;
 const MAX_PLAYING_MINUTES = 10 * 60;
 
@@ -30,6 +42,7 @@ export function SummaryHero({ round, card: { totals } }) {
       other.holeCount === round.holeCount,
   );
   const isLongName = round.courseName.length > 20;
+  const longestWordLength = Math.max(...round.courseName.split(' ').map((word) => word.length));
   const isBest =
     round.status === 'finished' &&
     comparableRounds.length > 0 &&
@@ -41,7 +54,10 @@ export function SummaryHero({ round, card: { totals } }) {
         <Column
           gap="sm"
           align="flex-start"
-          style={{ flexGrow: 1, flexBasis: isLongName ? 210 : 120 }}
+          style={{
+            flexGrow: 1,
+            flexBasis: isLongName ? 210 : longestWordLength * TITLE_LETTER_WIDTH,
+          }}
         >
           {isBest && (
             <Badge
@@ -83,9 +99,18 @@ export function SummaryHero({ round, card: { totals } }) {
           </Row>
         )}
       </Row>
-      <Text variant="supporting" color="onHeroSecondary">
-        {joinDetails(formatDay(round.startedAt), `${round.teeSet} tees`, formatPlayingTime(round))}
-      </Text>
+      <Row gap="xs" justify="space-between" canWrap>
+        <Text variant="supporting" color="onHeroSecondary">
+          {joinDetails(
+            formatDay(round.startedAt),
+            `${round.teeSet} tees`,
+            formatPlayingTime(round),
+          )}
+        </Text>
+        <ThemeContext value={THEMES.dark}>
+          <SyncBadge groupId={round.id} />
+        </ThemeContext>
+      </Row>
     </Column>
   );
 }

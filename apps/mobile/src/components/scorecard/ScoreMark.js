@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Figure, RADII, useTheme } from '../../design-system/index.js';
 import { holePropType } from '../propTypes.js';
 
+/** The size at which ring insets, widths and radii are given. */
+const BASE_SIZE = 26;
+
 const MARKS = {
   eagle: { color: 'success', background: 'successMuted', ringInsets: [0, 2.5], isRound: true },
   birdie: { color: 'success', background: 'successMuted', ringInsets: [0], isRound: true },
@@ -15,12 +18,13 @@ const MARKS = {
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', borderWidth: 1.2 },
+  ring: { position: 'absolute' },
   struck: { textDecorationLine: 'line-through' },
 });
 
 /** A hole's strokes, circled under par, boxed over par, and struck through when picked up. */
-export function ScoreMark({ hole, size = 26 }) {
+export function ScoreMark({ hole, size = BASE_SIZE, ...textProps }) {
+  const scale = size / BASE_SIZE;
   const { colors } = useTheme();
   if (hole.strokes === null) {
     return <View style={{ width: size, height: size }} />;
@@ -36,16 +40,22 @@ export function ScoreMark({ hole, size = 26 }) {
           style={[
             styles.ring,
             {
-              inset,
+              inset: inset * scale,
+              borderWidth: 1.2 * scale,
               borderStyle,
               borderColor: colors[color],
               backgroundColor: colors[background],
-              borderRadius: isRound ? RADII.pill : 5 - inset,
+              borderRadius: isRound ? RADII.pill : (5 - inset) * scale,
             },
           ]}
         />
       ))}
-      <Figure size={Math.round(size * 0.62)} color={color} style={hole.isPickedUp && styles.struck}>
+      <Figure
+        size={size * 0.62}
+        color={color}
+        style={hole.isPickedUp && styles.struck}
+        {...textProps}
+      >
         {hole.strokes}
       </Figure>
     </View>

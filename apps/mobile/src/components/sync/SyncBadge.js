@@ -9,7 +9,7 @@ const BADGES = {
 };
 
 /** Says whether everything in the outbox group `groupId` has reached the server. */
-export function SyncBadge({ groupId }) {
+export function SyncBadge({ groupId, isHiddenWhenSynced = false }) {
   const status = useOutbox(({ entries }) => {
     const groupEntries = entries.filter((entry) => entry.groupId === groupId);
     if (groupEntries.length === 0) {
@@ -18,7 +18,7 @@ export function SyncBadge({ groupId }) {
     return groupEntries.some((entry) => entry.rejection) ? 'rejected' : 'pending';
   });
 
-  return <Badge {...BADGES[status]} />;
+  return status === 'synced' && isHiddenWhenSynced ? null : <Badge {...BADGES[status]} />;
 }
 
-SyncBadge.propTypes = { groupId: PropTypes.string.isRequired };
+SyncBadge.propTypes = { groupId: PropTypes.string.isRequired, isHiddenWhenSynced: PropTypes.bool };

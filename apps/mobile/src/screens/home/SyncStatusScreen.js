@@ -1,3 +1,4 @@
+import { useStore } from 'zustand';
 import { useSession } from '../../context/AuthContext.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import {
@@ -19,10 +20,22 @@ import { getErrorMessage } from '../../utils/errorMessages.js';
 const ROUND_OPERATIONS = ['addCourse', 'createRound', 'saveScore', 'endRound'];
 
 export function SyncStatusScreen() {
-  const { outbox } = useSession();
+  const { outbox, photoCards, swings } = useSession();
   const { askConfirmation } = useFeedback();
-  const entries = useOutbox((state) => state.entries);
-  const retry = useAction(() => outbox.retryRejectedEntries());
+  const mainEntries = useOutbox((state) => state.entries);
+  const entries = [
+    ...mainEntries,
+    ...useStore(photoCards.outbox.store).entries.map((entry) => ({
+      ...entry,
+      label: 'A photo scorecard',
+    })),
+    ...useStore(swings.outbox.store).entries.map((entry) => ({ ...entry, label: 'A swing video' })),
+  ];
+  const retry = useAction(() =>
+    Promise.all(
+      [outbox, photoCards.outbox, swings.outbox].map((queue) => queue.retryRejectedEntries()),
+    ),
+  );
   const discard = useAction(async ({ key, label }) => {
     if (
       await askConfirmation({
@@ -61,6 +74,7 @@ export function SyncStatusScreen() {
       }
       trailing={
         entry.rejection &&
+        mainEntries.includes(entry) &&
         !ROUND_OPERATIONS.includes(entry.operation) && (
           <Button
             label="Discard"

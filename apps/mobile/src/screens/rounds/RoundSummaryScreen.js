@@ -7,11 +7,10 @@ import { RoundLoader } from '../../components/rounds/RoundLoader.js';
 import { ScoreDistribution } from '../../components/rounds/ScoreDistribution.js';
 import { SummaryHero } from '../../components/rounds/SummaryHero.js';
 import { RoundShots } from '../../components/shots/RoundShots.js';
-import { SyncBadge } from '../../components/sync/SyncBadge.js';
 import { SyncNotices } from '../../components/sync/SyncNotices.js';
 import { useSession } from '../../context/AuthContext.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { Button, Card, Header, Row, Screen, SPACING, StatRow } from '../../design-system/index.js';
+import { Button, Card, Header, Screen, SPACING, StatRow } from '../../design-system/index.js';
 import { usePlayers } from '../../hooks/rounds/useRound.js';
 import { useAction } from '../../hooks/useAction.js';
 import { formatPercent } from '../../utils/format.js';
@@ -100,16 +99,13 @@ function RoundSummary({ round }) {
       {guestCards}
       <RoundPhotoCards round={round} />
       <RoundShots round={round} />
-      <Row justify="space-between">
-        <SyncBadge groupId={round.id} />
-        <Button
-          label="Delete round"
-          icon="trash-outline"
-          variant="dangerLink"
-          isCompact
-          onPress={deletion.run}
-        />
-      </Row>
+
+      <Button
+        label="Delete round"
+        icon="trash-outline"
+        variant="dangerLink"
+        onPress={deletion.run}
+      />
     </Screen>
   );
 }
