@@ -34,7 +34,6 @@ export function ModelPicture({ model, timeMs, panel, color, hasGround = true }) 
           timeMs={timeMs}
           addressMs={MODEL_PHASE_TIMES_MS.address}
           impactMs={MODEL_PHASE_TIMES_MS.impact}
-          scale={scale}
           color={color}
         />
       </View>

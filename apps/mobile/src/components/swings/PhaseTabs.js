@@ -20,7 +20,7 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
     flexGrow: 1,
     minWidth: 44,
     minHeight: TOUCH_SIZE,
-    paddingHorizontal: 3,
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -17,6 +17,8 @@ import { playbackPropType } from './propTypes.js';
 const THUMB_SIZE = 24;
 // The distance from the slider's edge to the center of its thumb at either end.
 const TRACK_INSET = Platform.OS === 'android' ? 16 : THUMB_SIZE / 2;
+// Half a frame at 120 fps. Without a step, Android divides the whole swing into only 128.
+const STEP_MS = 4;
 const SPEED_LABELS = { 0.125: '⅛×', 0.25: '¼×', 0.5: '½×', 1: '1×' };
 
 const useStyles = createStyleHook(({ colors }) => ({
@@ -65,6 +67,7 @@ export function PlaybackBar({ playback }) {
           minimumValue={startMs}
           maximumValue={endMs}
           value={timeMs}
+          step={STEP_MS}
           tapToSeek
           thumbSize={THUMB_SIZE}
           thumbTintColor={colors.text}

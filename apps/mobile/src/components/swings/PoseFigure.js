@@ -12,6 +12,7 @@ import { BRAND_COLORS } from '../../design-system/index.js';
 import { skeletonPropType } from './propTypes.js';
 
 const HEAD_RADIUS_TORSO_LENGTHS = 0.22;
+const LINE_UNIT_TORSO_LENGTHS = 0.016;
 const MARKED_JOINTS = SKELETON_JOINTS.filter((joint) => !/head|Toe/.test(joint));
 
 function buildLinePath(start, end) {
@@ -26,13 +27,14 @@ function buildGuidePath(addressPose) {
 }
 
 /**
- * Draws `skeleton` at `timeMs` over its parent, which shows the picture at `scale` points a pixel.
+ * Draws `skeleton` at `timeMs` over its parent, which has the shape of its picture.
  * A skeleton that has a club also gets its ball, until `impactMs`.
  */
-export function PoseFigure({ skeleton, timeMs, addressMs, impactMs = Infinity, scale, color }) {
+export function PoseFigure({ skeleton, timeMs, addressMs, impactMs = Infinity, color }) {
   const pose = interpolatePose(skeleton, timeMs);
   const addressPose = interpolatePose(skeleton, addressMs);
   const headRadius = HEAD_RADIUS_TORSO_LENGTHS * getTorsoLength(addressPose);
+  const lineUnit = LINE_UNIT_TORSO_LENGTHS * getTorsoLength(addressPose);
   const bonePaths = SKELETON_BONES.map(([start, end]) => buildLinePath(pose[start], pose[end]));
   const ball = timeMs <= impactMs && addressPose.clubHead;
   const body = (
@@ -55,27 +57,33 @@ export function PoseFigure({ skeleton, timeMs, addressMs, impactMs = Infinity, s
           d={buildGuidePath(addressPose)}
           stroke={BRAND_COLORS.white}
           strokeOpacity={0.7}
-          strokeWidth={1 / scale}
-          strokeDasharray={[3 / scale, 5 / scale]}
+          strokeWidth={1 * lineUnit}
+          strokeDasharray={[3 * lineUnit, 5 * lineUnit]}
         />
         {pose.clubHead && (
           <Path
             d={buildLinePath(getJointCenter(pose, 'Wrist'), pose.clubHead)}
             stroke={BRAND_COLORS.feather}
-            strokeWidth={2 / scale}
+            strokeWidth={2 * lineUnit}
           />
         )}
-        <G stroke={BRAND_COLORS.navy} strokeOpacity={0.55} strokeWidth={6 / scale}>
+        <G stroke={BRAND_COLORS.navy} strokeOpacity={0.9} strokeWidth={6.5 * lineUnit}>
           {body}
         </G>
-        <G stroke={color} strokeWidth={3.5 / scale}>
+        <G stroke={color} strokeWidth={3.5 * lineUnit}>
           {body}
         </G>
       </G>
       <G fill={BRAND_COLORS.white}>
-        {ball && <Circle cx={ball.x} cy={ball.y} r={4 / scale} />}
+        {ball && <Circle cx={ball.x} cy={ball.y} r={4 * lineUnit} />}
         {MARKED_JOINTS.map((joint) => (
-          <Circle key={joint} testID={joint} cx={pose[joint].x} cy={pose[joint].y} r={3 / scale} />
+          <Circle
+            key={joint}
+            testID={joint}
+            cx={pose[joint].x}
+            cy={pose[joint].y}
+            r={3 * lineUnit}
+          />
         ))}
       </G>
     </Svg>
@@ -87,6 +95,5 @@ PoseFigure.propTypes = {
   timeMs: PropTypes.number.isRequired,
   addressMs: PropTypes.number.isRequired,
   impactMs: PropTypes.number,
-  scale: PropTypes.number.isRequired,
   color: PropTypes.string.isRequired,
 };

@@ -1,9 +1,15 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Column, createStyleHook, Figure, Text } from '../../design-system/index.js';
+import { BRAND_COLORS, Column, createStyleHook, Figure, Text } from '../../design-system/index.js';
 
 const useStyles = createStyleHook(({ colors }) => ({
-  countdown: { backgroundColor: colors.scrim },
+  // The golfer lines up with the guide during the countdown, so the picture is only lightly dimmed.
+  countdown: { backgroundColor: `${BRAND_COLORS.navy}59` },
+  shadow: {
+    textShadowColor: BRAND_COLORS.navy,
+    textShadowOffset: { width: 0, height: 2 },
+    textShadowRadius: 8,
+  },
   recording: { borderWidth: 12, borderColor: colors.accent },
   banner: { backgroundColor: colors.accent },
 }));
@@ -15,10 +21,16 @@ export function RecordingCue({ remainingSeconds }) {
 
   return remainingSeconds > 0 ? (
     <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.countdown]}>
-      <Figure size={width * 0.7} color="onHero" role="timer" allowFontScaling={false}>
+      <Figure
+        size={width * 0.7}
+        color="onHero"
+        role="timer"
+        style={styles.shadow}
+        allowFontScaling={false}
+      >
         {remainingSeconds}
       </Figure>
-      <Text variant="title" color="onHero" align="center">
+      <Text variant="title" style={styles.shadow} color="onHero" align="center">
         Take your stance
       </Text>
     </Column>

@@ -18,7 +18,7 @@ const MemoizedStillImage = memo(StillImage);
  * The frame of `swing` that matches the time of `playback`, with the skeleton of the frame that is
  * actually on screen. A still covers the video at each phase, and until the video has a frame.
  */
-export function VideoFrame({ swing, skeleton, videoSource, playback, scale, color, onError }) {
+export function VideoFrame({ swing, skeleton, videoSource, playback, color, onError }) {
   const { phases } = swing;
   const timeMs = useStore(playback.store, (state) =>
     alignSwingTime(state.timeMs, playback.phases, phases),
@@ -55,7 +55,6 @@ export function VideoFrame({ swing, skeleton, videoSource, playback, scale, colo
         skeleton={skeleton}
         timeMs={isStillShown ? nearestPhase.frameMs : shownTimeMs}
         addressMs={phases[0].frameMs}
-        scale={scale}
         color={color}
       />
     </>
@@ -67,7 +66,6 @@ VideoFrame.propTypes = {
   skeleton: skeletonPropType.isRequired,
   videoSource: PropTypes.shape({ uri: PropTypes.string }),
   playback: playbackPropType.isRequired,
-  scale: PropTypes.number.isRequired,
   color: PropTypes.string.isRequired,
   onError: PropTypes.func.isRequired,
 };

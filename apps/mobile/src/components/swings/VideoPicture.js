@@ -61,7 +61,6 @@ export function VideoPicture({ swingId, playback, panel, color, canCrop }) {
         skeleton={skeleton}
         videoSource={sourceQuery.data}
         playback={playback}
-        scale={bounds.width / skeleton.width}
         color={color}
         onError={() => setHasVideoFailed(true)}
       />

@@ -111,6 +111,6 @@ export function formatTempo(ratio) {
 export function describeSwing({ cameraView, tempo }) {
   return joinDetails(
     CAMERA_VIEW_LABELS[cameraView],
-    `Tempo ${formatMeasurement(tempo.ratio, 'ratio')}`,
+    `Tempo\u00A0${formatMeasurement(tempo.ratio, 'ratio')}`,
   );
 }

@@ -13,7 +13,7 @@ const MESSAGES = {
  */
 export function useSwingRecording(camera, onRecorded) {
   const { showError } = useFeedback();
-  const recordingRef = useRef(null);
+  const recordingPromiseRef = useRef(null);
   const [remainingSeconds, setRemainingSeconds] = useState(null);
   const isRecording = remainingSeconds === 0;
 
@@ -26,18 +26,16 @@ export function useSwingRecording(camera, onRecorded) {
     showError(new AppError('RECORDING_FAILED', 'Cannot record a video', { cause }), MESSAGES);
   }
 
-  const recordClip = useEffectEvent(async (signal) => {
-    try {
-      recordingRef.current = camera.startRecording({ maxDurationMs: MAX_SWING_DURATION_MS });
-      const recording = await recordingRef.current;
-      const clip = await recording.result;
-      if (!signal.aborted) {
-        setRemainingSeconds(null);
-        onRecorded(clip);
-      }
-    } catch (cause) {
-      handleFailure(cause);
-    }
+  const recordClip = useEffectEvent((signal) => {
+    recordingPromiseRef.current = camera.startRecording({ maxDurationMs: MAX_SWING_DURATION_MS });
+    recordingPromiseRef.current
+      .then((recording) => recording.result)
+      .then((clip) => {
+        if (!signal.aborted) {
+          setRemainingSeconds(null);
+          onRecorded(clip);
+        }
+      }, handleFailure);
   });
 
   useEffect(() => {
@@ -57,7 +55,7 @@ export function useSwingRecording(camera, onRecorded) {
     return () => {
       abortController.abort();
       // Cancelling an ended recording changes nothing, and `recordClip` reports a failed one.
-      recordingRef.current?.then((recording) => recording.cancel()).catch(() => {});
+      recordingPromiseRef.current.then((recording) => recording.cancel()).catch(() => {});
     };
   }, [isRecording]);
 
@@ -66,6 +64,6 @@ export function useSwingRecording(camera, onRecorded) {
     startCountdown: setRemainingSeconds,
     cancelCountdown: () => setRemainingSeconds(null),
     stopRecording: () =>
-      recordingRef.current.then((recording) => recording.stop()).catch(handleFailure),
+      recordingPromiseRef.current.then((recording) => recording.stop()).catch(handleFailure),
   };
 }

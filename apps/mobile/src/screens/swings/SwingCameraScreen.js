@@ -60,11 +60,13 @@ export function SwingCameraScreen() {
         camera={camera}
         deniedMessage="Allow Pipit to use the camera in Settings to film your swing."
       >
-        <FramingGuide
-          cameraView={options.cameraView}
-          handedness={options.handedness}
-          isMirrored={isFrontCamera}
-        />
+        {remainingSeconds !== 0 && (
+          <FramingGuide
+            cameraView={options.cameraView}
+            handedness={options.handedness}
+            isMirrored={isFrontCamera}
+          />
+        )}
         {isIdle && camera.canSwitchPosition && !isFrontCamera && (
           <Row justify="center" style={styles.tip}>
             <Badge label="Alone? Flip the camera to see the countdown." tone="hero" />

@@ -7,10 +7,10 @@ import {
 } from '@pipit/domain/swings';
 
 // The least that a panel shows, in lengths from ankles to shoulders, so two golfers appear alike.
-const MIN_VIEW = { width: 1.05, height: 1.75 };
-const MARGIN_FACTOR = 1.15;
+const MIN_VIEW = { width: 1.05, height: 1.85 };
+const MARGIN_FACTOR = 1.12;
 // The golfer stands below the middle, which leaves room for the panel's label.
-const CENTER_Y_FRACTION = 0.55;
+const CENTER_Y_FRACTION = 0.57;
 
 function measureExtent(values) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
@@ -25,16 +25,19 @@ function limitOffset(offset, panelLength, pictureLength) {
 
 /**
  * Returns where the picture of `skeleton` lies in `panel`: `{ left, top, width, height }` in points.
- * If `canCrop`, it is enlarged around the golfer, who stays whole in every one of `phases`.
+ * If `canCrop`, it is enlarged around the golfer, who stays whole throughout `phases`.
  */
 export function calculatePictureBounds({ skeleton, phases, panel, canCrop = true }) {
-  const poses = phases.map((phase) => interpolatePose(skeleton, phase.frameMs));
+  const [startMs, endMs] = [phases[0].frameMs, phases.at(-1).frameMs];
+  const addressPose = interpolatePose(skeleton, startMs);
+  const swingFrames = skeleton.frames.filter(({ timeMs }) => timeMs > startMs && timeMs <= endMs);
+  const poses = [addressPose, ...swingFrames.map((frame) => frame.pose)];
   const points = poses.flatMap(({ clubHead, ...joints }) => Object.values(joints));
   const horizontal = measureExtent(points.map((point) => point.x));
   const vertical = measureExtent(points.map((point) => point.y));
   const bodyLength =
-    getTorsoLength(poses[0]) +
-    getPointDistance(getJointCenter(poses[0], 'Hip'), getJointCenter(poses[0], 'Ankle'));
+    getTorsoLength(addressPose) +
+    getPointDistance(getJointCenter(addressPose, 'Hip'), getJointCenter(addressPose, 'Ankle'));
 
   const pictureScale = Math.min(panel.width / skeleton.width, panel.height / skeleton.height);
   const golferScale = Math.min(
