@@ -1,5 +1,6 @@
 import { idParamsSchema, idSchema, instantSchema } from '@pipit/domain/common';
 import { holeNumberSchema } from '@pipit/domain/courses';
+import { eventIdSchema } from '@pipit/domain/events';
 import { newRoundSchema, roundStatusSchema, scoreSchema } from '@pipit/domain/rounds';
 import { z } from 'zod';
 import { createCursorSchema } from '../lib/pagination.js';
@@ -10,6 +11,10 @@ import { deleteRound, endRound } from '../services/rounds.update.service.js';
 import { saveScore } from '../services/scores.service.js';
 
 const listQuerySchema = z.object({ cursor: createCursorSchema(instantSchema, idSchema) });
+
+const roundSchema = newRoundSchema.extend({
+  eventId: eventIdSchema.pipe(idSchema).nullable().default(null),
+});
 
 const scoreParamsSchema = z.object({
   id: idSchema,
@@ -29,7 +34,7 @@ export async function handleGetRound(request, response) {
 
 export async function handleCreateRound(request, response) {
   const { id } = parseInput(idParamsSchema, request.params);
-  const round = parseInput(newRoundSchema, request.body);
+  const round = parseInput(roundSchema, request.body);
   response.json(await createRound(request.dependencies, request.userId, id, round));
 }
 

@@ -18,6 +18,14 @@ export const IS_COURSE_VISIBLE_SQL = `(
   )
 )`;
 
+/** A player who is removed from an event while offline must still be able to upload their round. */
+const IS_COURSE_PLAYABLE_SQL = `(
+  ${IS_COURSE_VISIBLE_SQL}
+  OR courses.id IN (
+    SELECT course_id FROM events JOIN event_removals ON event_id = events.id WHERE user_id = $1
+  )
+)`;
+
 const HOLE_JSON_SQL = `json_build_object(
   'number', number, 'par', course_holes.par, 'strokeIndex', stroke_index,
   'teePoints', tee_points, 'line', line,
@@ -49,8 +57,7 @@ async function findScorecardHoles(database, userId, courseId) {
   return scorecard?.holes;
 }
 
-/** Returns a course with its tee sets and holes, without the large outlines and terrain. */
-export async function getCourseCard({ database }, userId, courseId) {
+async function loadCourseCard(database, userId, courseId, accessConditionSql) {
   const course =
     (await database.queryRow(
       `SELECT ${COURSE_SUMMARY_COLUMNS}, time_zone AS "timeZone", attribution, tee_sets AS "teeSets",
@@ -58,7 +65,7 @@ export async function getCourseCard({ database }, userId, courseId) {
               (SELECT coalesce(json_agg(${HOLE_JSON_SQL} ORDER BY number), '[]')
                FROM course_holes WHERE course_id = courses.id) AS holes
        FROM courses
-       WHERE id = $2 AND ${IS_COURSE_VISIBLE_SQL}`,
+       WHERE id = $2 AND ${accessConditionSql}`,
       [userId, courseId],
     )) ?? throwCourseNotFound(courseId);
   if (course.hasImportedPars && hasStrokeIndexes(course.holes)) {
@@ -67,6 +74,16 @@ export async function getCourseCard({ database }, userId, courseId) {
 
   const scorecardHoles = await findScorecardHoles(database, userId, courseId);
   return scorecardHoles ? applyScorecard(course, scorecardHoles) : course;
+}
+
+/** Returns a course with its tee sets and holes, without the large outlines and terrain. */
+export function getCourseCard({ database }, userId, courseId) {
+  return loadCourseCard(database, userId, courseId, IS_COURSE_VISIBLE_SQL);
+}
+
+/** Returns the same for a course on which the user may store a round. */
+export function getPlayableCourseCard({ database }, userId, courseId) {
+  return loadCourseCard(database, userId, courseId, IS_COURSE_PLAYABLE_SQL);
 }
 
 /** Returns everything that a phone stores to play the course offline. */

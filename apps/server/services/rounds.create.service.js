@@ -2,7 +2,7 @@ import { hasStrokeIndexes } from '@pipit/domain/courses';
 import { buildRoundHoles, calculateTeeRating, usesHandicap } from '@pipit/domain/rounds';
 import { ValidationError } from '../lib/errors.js';
 import { assertBookingUsable } from './bookings.rounds.service.js';
-import { getCourseCard } from './courses.read.service.js';
+import { getPlayableCourseCard } from './courses.read.service.js';
 import { enterRoundInEvent } from './events.entries.service.js';
 import { getRound } from './rounds.read.service.js';
 import { assertNotDeleted, lockRecordId } from './tombstones.service.js';
@@ -10,7 +10,7 @@ import { getUser } from './users.service.js';
 
 /** Returns `input` with its omitted fields defaulted, and with the rules of its event applied. */
 async function resolveRound(transaction, userId, roundId, input) {
-  const course = await getCourseCard({ database: transaction }, userId, input.courseId);
+  const course = await getPlayableCourseCard({ database: transaction }, userId, input.courseId);
   // A round that brings its own holes was started on a stored copy, whose tee may since be renamed.
   if (!input.holes && !course.teeSets.some(({ name }) => name === input.teeSet)) {
     throw new ValidationError({
