@@ -1,11 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { closeDependencies, openDependencies } from './dependencies.js';
+import { createHttpServer } from './lib/httpServer.js';
 import { createRealtime } from './realtime/index.js';
-
-/** Longer than the 60 s idle timeout of common proxies, so that the proxy closes first. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /**
  * Starts HTTP and Socket.IO on `config.port`. `externalServices` holds `bookingProvider`, `mailer`
@@ -20,10 +17,7 @@ export async function startApiServer({
   const dependencies = { ...(await openDependencies({ config, logger })), ...externalServices };
   dependencies.realtime = createRealtime(dependencies);
 
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createRequestHandler(dependencies),
-  );
+  const { httpServer, drainRequests } = createHttpServer(createRequestHandler(dependencies));
   await dependencies.realtime.attachServer(httpServer);
   await once(httpServer.listen(config.port), 'listening');
 
@@ -32,11 +26,7 @@ export async function startApiServer({
 
   /** Stops accepting connections, lets running requests finish, then disconnects from PostgreSQL. */
   async function close() {
-    httpServer.keepAliveTimeout = 1;
-    httpServer.prependListener('request', (request, response) =>
-      response.setHeader('Connection', 'close'),
-    );
-    // Socket.IO closes its sockets and then the HTTP server.
+    await drainRequests();
     await dependencies.realtime.close();
     await closeDependencies(dependencies);
     logger.info('API stopped');

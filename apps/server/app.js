@@ -2,6 +2,7 @@ import { API_VERSION_HEADER } from '@pipit/domain/common';
 import express from 'express';
 import helmet from 'helmet';
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
+import { parseJsonBody } from './middleware/jsonBody.js';
 import { logRequest } from './middleware/requestLogger.js';
 import { apiRouter } from './routes/index.js';
 
@@ -21,7 +22,7 @@ export function createApp(dependencies) {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use(express.json({ limit: '64kb' }));
+  app.use(parseJsonBody);
   app.use(apiRouter);
   app.use(handleUnknownRoute, handleError);
 

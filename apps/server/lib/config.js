@@ -1,6 +1,9 @@
 import path from 'node:path';
 import { z } from 'zod';
 
+/** Without it, connections to a database host that has vanished hold the pool for many minutes. */
+const QUERY_TIMEOUT_MS = 30_000;
+
 const databaseSchema = z.object({
   DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(3).max(200).default(10),
@@ -40,6 +43,7 @@ export function readConfig(environment) {
 
   return {
     ...databaseConfig,
+    queryTimeoutMs: QUERY_TIMEOUT_MS,
     mediaDirectory: path.resolve(variables.MEDIA_DIRECTORY),
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,

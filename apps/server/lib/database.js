@@ -1,6 +1,8 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DEADLOCK_SQLSTATE = '40P01';
+const DEADLOCK_RETRY_COUNT = 2;
 
 /** SQLSTATE classes for lost connections, deadlocks, exhausted resources and shutdowns. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
@@ -32,6 +34,16 @@ function rethrowDriverError(error) {
   );
 }
 
+/** Calls `runOperation` again if PostgreSQL rolled it back to resolve a deadlock. */
+function retryOnDeadlock(runOperation, retryCount = DEADLOCK_RETRY_COUNT) {
+  return runOperation().catch((error) => {
+    if (error.cause?.code !== DEADLOCK_SQLSTATE || retryCount === 0) {
+      throw error;
+    }
+    return retryOnDeadlock(runOperation, retryCount - 1);
+  });
+}
+
 const statementNames = new Map();
 
 /** Naming a statement makes each connection parse it once. `text` must hold no user input. */
@@ -59,12 +71,13 @@ function createQueryMethods(client) {
 }
 
 /** Returns the connection pool, with `queryRows`, `queryRow` and `runTransaction`. */
-export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
+export function createDatabase({ databaseUrl, databasePoolSize, queryTimeoutMs }, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     max: databasePoolSize,
+    query_timeout: queryTimeoutMs,
     types,
   });
 
@@ -73,8 +86,7 @@ export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  /** Calls `callback` with the query methods of one transaction, and commits unless it throws. */
-  async function runTransaction(callback) {
+  async function attemptTransaction(callback) {
     const client = await pool.connect().catch(rethrowDriverError);
     const transaction = createQueryMethods(client);
     let rollbackError;
@@ -92,6 +104,14 @@ export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
       // The pool discards a client that is released with an error.
       client.release(rollbackError);
     }
+  }
+
+  /**
+   * Calls `callback` with the query methods of one transaction, and commits unless it throws.
+   * After a deadlock it calls `callback` again.
+   */
+  function runTransaction(callback) {
+    return retryOnDeadlock(() => attemptTransaction(callback));
   }
 
   return { ...createQueryMethods(pool), runTransaction, pool, close: () => pool.end() };

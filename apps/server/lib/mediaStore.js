@@ -1,4 +1,4 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { access, constants, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { enqueueJob, MEDIA_DELETION_QUEUE } from './jobQueue.js';
 
@@ -25,13 +25,24 @@ export function createMediaStore(mediaDirectory) {
     return filePath;
   }
 
+  /** Creates the directory at `mediaPath` if it is missing, and returns its absolute path. */
+  async function createDirectory(mediaPath) {
+    await mkdir(resolvePath(mediaPath), { recursive: true });
+    return resolvePath(mediaPath);
+  }
+
   return {
     resolvePath,
+    createDirectory,
 
-    /** Creates the directory at `mediaPath` if it is missing, and returns its absolute path. */
-    async createDirectory(mediaPath) {
-      await mkdir(resolvePath(mediaPath), { recursive: true });
-      return resolvePath(mediaPath);
+    /** Checks permissions and writes no file, so that a server with a full volume still starts. */
+    async assertWritable() {
+      try {
+        await access(await createDirectory(TEMPORARY_MEDIA_PATH), constants.W_OK);
+        await access(mediaDirectory, constants.W_OK);
+      } catch (error) {
+        throw new Error(`MEDIA_DIRECTORY ${mediaDirectory} is not writable (${error.message})`);
+      }
     },
 
     deletePath(mediaPath) {

@@ -1,9 +1,7 @@
-import path from 'node:path';
 import { runner as runMigrations } from 'node-pg-migrate';
 import { createDatabase } from './database.js';
 import { migrateJobQueue } from './jobQueue.js';
-
-const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../../migrations');
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './migrationStatus.js';
 
 /** Applies the pending migrations and returns their names. Concurrent calls wait for each other. */
 export async function migrateDatabase(config, logger) {
@@ -14,7 +12,7 @@ export async function migrateDatabase(config, logger) {
     databaseUrl: config.databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
-    migrationsTable: 'schema_migrations',
+    migrationsTable: MIGRATIONS_TABLE,
     advisoryLockMode: 'wait',
     singleTransaction: true,
     log: (message) => logger.debug(message),

@@ -15,5 +15,7 @@ export function handleError(error, request, response, next) {
   if (apiError.retryAfterSeconds) {
     response.set('Retry-After', apiError.retryAfterSeconds);
   }
+  // A media response has set its own caching by the time its Range header is refused.
+  response.set('Cache-Control', 'no-store');
   response.status(apiError.status).type('json').json({ error: apiError });
 }

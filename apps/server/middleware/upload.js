@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import multer from 'multer';
 import { TooLargeError, ValidationError } from '../lib/errors.js';
 import { TEMPORARY_MEDIA_PATH } from '../lib/mediaStore.js';
+import { limitBodySize } from './bodyLimit.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const FORM_LIMITS = { files: 1, fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
@@ -17,17 +18,6 @@ const MAX_FORM_OVERHEAD_BYTES = 64 * 1024;
  * media volume and is deleted when the response closes, so a service keeps it by renaming it.
  */
 export function createUploadMiddleware({ fieldName, maxSizeBytes }) {
-  const parseForm = promisify(
-    multer({
-      limits: { ...FORM_LIMITS, fileSize: maxSizeBytes },
-      storage: multer.diskStorage({
-        flush: true,
-        destination: (request, file, callback) =>
-          callback(null, request.dependencies.mediaStore.resolvePath(TEMPORARY_MEDIA_PATH)),
-      }),
-    }).single(fieldName),
-  );
-
   function createTooLargeError() {
     return new TooLargeError(
       'FILE_TOO_LARGE',
@@ -35,8 +25,20 @@ export function createUploadMiddleware({ fieldName, maxSizeBytes }) {
     ).attachField(fieldName);
   }
 
+  const formParser = multer({
+    limits: { ...FORM_LIMITS, fileSize: maxSizeBytes },
+    storage: multer.diskStorage({
+      flush: true,
+      destination: (request, file, callback) =>
+        callback(null, request.dependencies.mediaStore.resolvePath(TEMPORARY_MEDIA_PATH)),
+    }),
+  }).single(fieldName);
+  const parseForm = promisify(
+    limitBodySize(formParser, maxSizeBytes + MAX_FORM_OVERHEAD_BYTES, createTooLargeError),
+  );
+
   function rethrowFormError(error) {
-    if (error.code === 'LIMIT_FILE_SIZE') {
+    if (error instanceof TooLargeError || error.code === 'LIMIT_FILE_SIZE') {
       throw createTooLargeError();
     }
     // A failed system call is the server's fault. Every other error describes the request.
@@ -50,11 +52,6 @@ export function createUploadMiddleware({ fieldName, maxSizeBytes }) {
 
   return async function receiveUpload(request, response, next) {
     const { mediaStore, logger } = request.dependencies;
-    // multer reads a whole oversized body before it reports it.
-    if (Number(request.headers['content-length']) > maxSizeBytes + MAX_FORM_OVERHEAD_BYTES) {
-      throw createTooLargeError();
-    }
-
     await mediaStore.createDirectory(TEMPORARY_MEDIA_PATH);
     await parseForm(request, response).catch(rethrowFormError);
     if (!request.file) {
