@@ -87,6 +87,12 @@ describe('Settings', () => {
     ]);
   });
 
+  test.each(['Club bag', 'Tee times', 'Points', 'Sync'])('opens %s', async (name) => {
+    await openSettings(createAccountDevice(), new RegExp(`^${name}`));
+
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  });
+
   test('unblocks a user', async () => {
     const device = createAccountDevice();
     addListRoutes(device, '/blocks', [{ id: 'owen', displayName: 'Owen Pryce' }]);

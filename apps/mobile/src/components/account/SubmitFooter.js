@@ -5,10 +5,10 @@ import { errorPropType } from '../propTypes.js';
 import { ACCOUNT_ERROR_MESSAGES } from './accountText.js';
 
 /** A screen's footer with the submit button of `form` and its error, both above the keyboard. */
-export function SubmitFooter({ form, label }) {
+export function SubmitFooter({ form, label, messages }) {
   return (
     <Column gap="sm" isFlexible>
-      <ErrorBanner error={form.submitError} messages={ACCOUNT_ERROR_MESSAGES} />
+      <ErrorBanner error={form.submitError} messages={{ ...ACCOUNT_ERROR_MESSAGES, ...messages }} />
       <Button label={label} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </Column>
   );
@@ -21,4 +21,5 @@ SubmitFooter.propTypes = {
     submitForm: PropTypes.func,
   }).isRequired,
   label: PropTypes.string.isRequired,
+  messages: PropTypes.objectOf(PropTypes.string),
 };

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { Card, Column, Mascot, Row, Text } from '../../design-system/index.js';
+import { Card, Column, Row, Text } from '../../design-system/index.js';
+import { MascotBadge } from '../account/MascotBadge.js';
 
 /** The hero card that opens a page of text. */
 export function SummaryCard({ title, message, children }) {
@@ -14,7 +15,7 @@ export function SummaryCard({ title, message, children }) {
             {message}
           </Text>
         </Column>
-        <Mascot size={76} />
+        <MascotBadge />
       </Row>
       {children}
     </Card>

@@ -5,6 +5,7 @@ import { LegalLinks } from '../../components/account/LegalLinks.js';
 import { SubmitFooter } from '../../components/account/SubmitFooter.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { Header, Screen } from '../../design-system/index.js';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
 export function RegistrationScreen() {
@@ -14,6 +15,7 @@ export function RegistrationScreen() {
     defaultValues: { displayName: '', email: '', password: '' },
     onSubmit: (registration) => signIn('/auth/register', registration),
   });
+  useDiscardConfirmation(form.formState.isDirty);
 
   return (
     <Screen

@@ -13,6 +13,8 @@ import { Button, FormTextField, Header, Screen } from '../../design-system/index
 import { useAction } from '../../hooks/useAction.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
+const ERROR_MESSAGES = { RATE_LIMITED: 'Too many tries with that code. Send a new one.' };
+
 export function ResetCodeScreen() {
   const { email } = useRoute().params;
   const { publicApi, signIn } = useAuth();
@@ -31,7 +33,7 @@ export function ResetCodeScreen() {
   return (
     <Screen
       header={<Header title="Reset password" />}
-      footer={<SubmitFooter form={form} label="Save and sign in" />}
+      footer={<SubmitFooter form={form} label="Save and sign in" messages={ERROR_MESSAGES} />}
     >
       <FormIntro
         title="Check your email"

@@ -19,7 +19,7 @@ const ANSWERS_BY_QUESTION = {
   'How do friends follow my event?':
     'Send them the event ID. They join from the Events tab, as a player or in the gallery.',
   'How do I move to a new phone?':
-    'On the old phone, check that Sync in Settings says Up to date. Then sign in on the new one.',
+    "Sign out on the old phone, which warns you if anything hasn't synced. Then sign in on the new one.",
 };
 
 export function HelpScreen() {
