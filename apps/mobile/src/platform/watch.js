@@ -1,4 +1,3 @@
- 
 import { Platform } from 'react-native';
 
 /**
@@ -6,6 +5,8 @@ import { Platform } from 'react-native';
  * - `sendSnapshot(text)` replaces the last snapshot, which the system delivers when it can.
  * - `sendPosition(text)` is delivered now or never.
  * - `subscribe(listener)` calls `listener(text)` for each report, and returns the unsubscriber.
+ *
+ * Each implementation needs a native module that only its platform has, so it loads with `require`.
  */
 export const watch =
   Platform.OS === 'ios'
