@@ -1,4 +1,5 @@
 // Metro does not remove unused exports, so each date-fns function is imported from its own module.
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -22,6 +23,13 @@ export function formatIsoDate(value) {
 /** Returns "Sat, June 5", or "June 5, 2026" for another year. */
 export function formatDay(value) {
   return formatDate(value, isThisYear(convertToDate(value)) ? 'EEE, MMMM d' : 'MMMM d, yyyy');
+}
+
+/** Returns the year of a past `value`, or null while its day and month alone identify it. */
+export function formatDistantYear(value) {
+  return differenceInMonths(Date.now(), convertToDate(value)) >= 11
+    ? formatDate(value, 'yyyy')
+    : null;
 }
 
 /** Returns the time on the phone's 12-hour or 24-hour clock, in `timeZone` if it is given. */

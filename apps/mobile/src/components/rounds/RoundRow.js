@@ -1,8 +1,7 @@
 import { formatToPar } from '@pipit/domain/rounds';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { Badge, Figure, ListRow, Row } from '../../design-system/index.js';
-import { formatDate } from '../../utils/dates.js';
+import { formatDistantYear } from '../../utils/dates.js';
 import { formatCount, joinDetails } from '../../utils/format.js';
 import { DateBlock } from '../common/DateBlock.js';
 import { roundPropType } from '../propTypes.js';
@@ -13,8 +12,7 @@ export function RoundRow({ summary }) {
   const navigation = useNavigation();
   const isAbandoned = summary.status === 'abandoned';
   const subtitle = joinDetails(
-    differenceInMonths(Date.now(), summary.startedAt) >= 11 &&
-      formatDate(summary.startedAt, 'yyyy'),
+    formatDistantYear(summary.startedAt),
     isAbandoned
       ? `${summary.playedHoleCount} of ${summary.holeCount} holes`
       : `${summary.holeCount} holes`,
