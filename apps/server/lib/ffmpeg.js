@@ -54,9 +54,9 @@ export function buildInputArguments(filePath) {
   ];
 }
 
-/** Runs ffmpeg with `args`, overwriting its output files. The `AbortSignal` `signal` kills it. */
-export async function runFfmpeg(args, { signal } = {}) {
-  await runCommand('ffmpeg', [...FFMPEG_ARGUMENTS, ...args], { signal });
+/** Runs ffmpeg with `args`, overwriting its output files. */
+export async function runFfmpeg(args) {
+  await runCommand('ffmpeg', [...FFMPEG_ARGUMENTS, ...args]);
 }
 
 /** Runs ffmpeg as `runFfmpeg` does, and yields the chunks that it writes to stdout. */

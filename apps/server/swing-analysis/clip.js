@@ -16,6 +16,9 @@ export const OVERVIEW_QUALITY = { maxSidePixels: 320, maxFrameRate: 15 };
 
 const MAX_CLIP_SIZE_BYTES = 150 * 1024 * 1024;
 
+/** From this rate up, the reference frames are enough, so the others are not decoded. */
+const HIGH_FRAME_RATE = 100;
+
 function planClip(video, durationMs, { maxSidePixels, maxFrameRate }) {
   const { width, height } = fitVideoSize(video, maxSidePixels);
   const imageSizeBytes = width * height * CHANNEL_COUNT;
@@ -40,6 +43,7 @@ function streamPixels(video, window, plan) {
 
   return streamFfmpegOutput([
     ...['-skip_loop_filter', isDeblockingNeeded ? 'default' : 'all'],
+    ...['-skip_frame', video.frameRate < HIGH_FRAME_RATE ? 'default' : 'noref'],
     ...buildWindowArguments(video.filePath, window),
     ...['-vf', buildFrameFilter(video, plan), '-frames:v', `${plan.maxImageCount}`],
     ...['-f', 'rawvideo', '-pix_fmt', 'rgb24', 'pipe:1'],

@@ -118,7 +118,7 @@ export const DOWN_THE_LINE_CHECKS = [
     phaseName: 'impact',
     label: 'Head height',
     metric: METRICS.headRise,
-    range: { min: -0.21, max: 0.08 },
+    range: { min: -0.29, max: 0.08 },
     goodTitle: 'Good head height at impact',
     lowFault: {
       title: 'Your head drops into impact',

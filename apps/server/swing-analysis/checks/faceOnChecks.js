@@ -80,7 +80,7 @@ export const FACE_ON_CHECKS = [
     phaseName: 'top',
     label: 'Spine tilt',
     metric: METRICS.spineTilt,
-    range: { min: -12, max: 2 },
+    range: { min: -16, max: 2 },
     goodTitle: 'Good spine tilt at the top',
     lowFault: {
       title: 'You lean too far back at the top',

@@ -4,7 +4,7 @@ export const TEMPO_CHECK = {
   label: 'Tempo',
   // The margin is the 90th-percentile difference from the tempo of labelled phases.
   metric: { unit: 'ratio', margin: 1 },
-  range: { min: 2.8, max: 4.8 },
+  range: { min: 2.6, max: 4.6 },
   goodTitle: 'Tempo',
   lowFault: {
     title: 'Your backswing is quick for your downswing',

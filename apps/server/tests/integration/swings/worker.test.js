@@ -4,11 +4,7 @@ import { utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { deleteStaleTemporaryMedia } from '../../../jobs/temporaryMedia.job.js';
-import {
-  enqueueMediaDeletion,
-  getUserMediaPath,
-  TEMPORARY_MEDIA_PATH,
-} from '../../../lib/mediaStore.js';
+import { TEMPORARY_MEDIA_PATH } from '../../../lib/mediaStore.js';
 import { createUser } from '../../support/factories.js';
 import { setUpSwingVideos } from '../../support/swingVideos.js';
 import { setUpTestServer } from '../../support/testServer.js';
@@ -88,12 +84,7 @@ describe('the worker', () => {
     const { id } = await uploadSwing(user, samplePath);
     await waitForAttemptFiles(id);
 
-    await server.database.runTransaction(async (transaction) => {
-      await transaction.queryRows('DELETE FROM users WHERE id = $1', [user.id]);
-      await enqueueMediaDeletion(server.dependencies.jobQueue, transaction, [
-        getUserMediaPath(user.id),
-      ]);
-    });
+    await user.api.delete('/me').send({ password: user.password }).expect(204);
     await waitForNoMediaFiles(server, user.id);
     await stopWorker('SIGTERM');
 
