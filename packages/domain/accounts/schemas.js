@@ -11,7 +11,7 @@ export const RESET_CODE_LIFETIME_MINUTES = 15;
 
 export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
 
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
