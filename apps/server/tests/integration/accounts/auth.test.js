@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { createUser } from '../../support/factories.js';
 import { setUpTestServer } from '../../support/testServer.js';
-import { connectSocket, postSignIn, WAIT_OPTIONS } from './requests.js';
+import { connectSocket } from '../../support/testSockets.js';
+import { postSignIn, WAIT_OPTIONS } from './requests.js';
 
 const server = setUpTestServer();
 
@@ -110,7 +111,7 @@ describe('sessions', () => {
 
   test('sign-out disconnects the socket', async () => {
     const user = await createUser(server);
-    const socket = await connectSocket(server, user.token);
+    const socket = await connectSocket(server, user);
 
     await user.api.delete('/auth/session');
 

@@ -2,7 +2,8 @@ import { createRange } from '@pipit/domain/common';
 import { describe, expect, test } from 'vitest';
 import { createUser } from '../../support/factories.js';
 import { setUpTestServer } from '../../support/testServer.js';
-import { connectSocket, getRefusal, NEW_PASSWORD, postSignIn, WAIT_OPTIONS } from './requests.js';
+import { connectSocket } from '../../support/testSockets.js';
+import { getRefusal, NEW_PASSWORD, postSignIn, WAIT_OPTIONS } from './requests.js';
 
 const server = setUpTestServer();
 
@@ -42,7 +43,7 @@ describe('PUT /me/password', () => {
 
   test('disconnects the sockets of other sessions', async () => {
     const user = await createUser(server);
-    const socket = await connectSocket(server, await createOtherToken(user));
+    const socket = await connectSocket(server, { token: await createOtherToken(user) });
 
     await putPassword(user);
 

@@ -3,8 +3,8 @@ import { createRange } from '@pipit/domain/common';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createUser } from '../../support/factories.js';
 import { setUpTestServer } from '../../support/testServer.js';
+import { connectSocket } from '../../support/testSockets.js';
 import {
-  connectSocket,
   getRefusal,
   NEW_PASSWORD,
   postReset,
@@ -106,7 +106,7 @@ describe('POST /auth/password-reset/confirm', () => {
 
   test('disconnects sockets', async () => {
     const { token, email, code } = await createUserWithCode();
-    const socket = await connectSocket(server, token);
+    const socket = await connectSocket(server, { token });
 
     await postReset(server, email, code);
 

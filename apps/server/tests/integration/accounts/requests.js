@@ -1,8 +1,6 @@
-import { once } from 'node:events';
 import { nanoid } from 'nanoid';
-import { io } from 'socket.io-client';
 import supertest from 'supertest';
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 
 export const WAIT_OPTIONS = { timeout: 60_000 };
 
@@ -50,13 +48,4 @@ export async function createSocialUser(server, standIns, provider = 'google') {
     sub,
     api: supertest.agent(server.url).auth(body.token, { type: 'bearer' }),
   };
-}
-
-export async function connectSocket(server, token) {
-  const socket = io(server.url, { auth: { token }, transports: ['websocket'], forceNew: true });
-  onTestFinished(() => {
-    socket.close();
-  });
-  await once(socket, 'connect');
-  return socket;
 }
