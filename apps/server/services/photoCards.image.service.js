@@ -1,5 +1,7 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { PHOTO_CARD_LIMITS } from '@pipit/domain/photoCards';
 import sharp from 'sharp';
 import { TooLargeError, ValidationError } from '../lib/errors.js';
@@ -10,21 +12,45 @@ const MAX_STORED_SIZE = { width: 2160, height: 2700, fit: 'inside', withoutEnlar
 // Subsampled chroma would blur the small colored figures.
 const JPEG_OPTIONS = { quality: 92, chromaSubsampling: '4:4:4' };
 
+// No upload is read twice, and the cache would keep decoded images in memory.
+sharp.cache(false);
+
+let progressiveQueue = Promise.resolve();
+
 function throwUnreadableImageError() {
   throw new ValidationError({ image: ['must be a complete JPEG or PNG file'] }, 'UNREADABLE_IMAGE');
 }
 
-/** Resolves to the image at `filePath` as an upright JPEG without metadata. */
-export async function encodeCardImage(filePath) {
-  const input = await readFile(filePath);
-  // sharp would parse all of an SVG document just to report its format.
-  const hasSignature = (signature) => signature.equals(input.subarray(0, signature.length));
+/** sharp would parse all of an SVG document just to report its format. */
+async function assertImageSignature(filePath) {
+  const header = await buffer(createReadStream(filePath, { end: PNG_SIGNATURE.length - 1 }));
+  const hasSignature = (signature) => signature.equals(header.subarray(0, signature.length));
   if (![JPEG_SIGNATURE, PNG_SIGNATURE].some(hasSignature)) {
     throwUnreadableImageError();
   }
+}
 
-  const image = sharp(input, { autoOrient: true, limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(throwUnreadableImageError);
+function encodeJpeg(image) {
+  return image
+    .resize(MAX_STORED_SIZE)
+    .flatten({ background: 'white' })
+    .jpeg(JPEG_OPTIONS)
+    .toBuffer()
+    .catch(throwUnreadableImageError);
+}
+
+/** A progressive image is decoded whole, which can take 400 MB, so those run one at a time. */
+function enqueueProgressiveImage(image) {
+  const encodingPromise = progressiveQueue.then(() => encodeJpeg(image));
+  progressiveQueue = Promise.allSettled([encodingPromise]);
+  return encodingPromise;
+}
+
+/** Resolves to the image at `filePath` as an upright JPEG without metadata. */
+export async function encodeCardImage(filePath) {
+  await assertImageSignature(filePath);
+  const image = sharp(filePath, { autoOrient: true, limitInputPixels: false });
+  const { width, height, isProgressive } = await image.metadata().catch(throwUnreadableImageError);
   const { maxMegapixels } = PHOTO_CARD_LIMITS;
   if (width * height > maxMegapixels * 1_000_000) {
     throw new TooLargeError(
@@ -33,12 +59,7 @@ export async function encodeCardImage(filePath) {
     ).attachField('image');
   }
 
-  return image
-    .resize(MAX_STORED_SIZE)
-    .flatten({ background: 'white' })
-    .jpeg(JPEG_OPTIONS)
-    .toBuffer()
-    .catch(throwUnreadableImageError);
+  return isProgressive ? enqueueProgressiveImage(image) : encodeJpeg(image);
 }
 
 /** Writes `image` durably to `mediaPath`, or else leaves no file there. */

@@ -76,6 +76,13 @@ describe('PUT /photo-cards/:id', () => {
     expect(await readStoredMetadata(image)).toMatchObject({ width: 2160, height: 1080 });
   });
 
+  test('stores a progressive image after an unreadable one', async () => {
+    const image = await createImage().jpeg({ progressive: true }).toBuffer();
+    await putCard(player, { image: image.subarray(0, -20) }).expect(400);
+
+    expect((await putCard(player, { image })).status).toBe(200);
+  });
+
   test('refuses an image of more than 50 megapixels', async () => {
     const image = await createImage(10_000, 5001).jpeg().toBuffer();
 
