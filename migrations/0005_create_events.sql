@@ -102,7 +102,10 @@ CREATE TRIGGER event_entries_raise_revision AFTER DELETE ON event_entries
 CREATE FUNCTION raise_revision_for_renamed_user() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE events SET revision = revision + 1
-  WHERE id IN (SELECT event_id FROM event_members WHERE user_id = NEW.id);
+  WHERE id IN (
+    SELECT id FROM events WHERE id IN (SELECT event_id FROM event_members WHERE user_id = NEW.id)
+    ORDER BY id FOR NO KEY UPDATE
+  );
   RETURN NULL;
 END $$;
 

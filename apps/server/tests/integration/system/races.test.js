@@ -1,3 +1,4 @@
+import { createRange } from '@pipit/domain/common';
 import { describe, expect, test } from 'vitest';
 import { lockEvent } from '../../../services/events.read.service.js';
 import { lockUser } from '../../../services/users.service.js';
@@ -53,6 +54,23 @@ describe('during an account deletion', () => {
 
     expect(response).toMatchObject({ status: 409, code: 'REFERENCE_DELETED' });
   });
+});
+
+test('a name change locks its events in ID order, as an account deletion does', async () => {
+  const { database } = server;
+  await Promise.all(createRange(1, 8).map(() => sendRequest(server, getRoute('POST /events'))));
+  const events = await database.queryRows('SELECT id FROM events ORDER BY id');
+  let responsePromise;
+
+  const lockableEvents = await database.runTransaction(async (transaction) => {
+    await lockEvent(transaction, events[0].id);
+    responsePromise = sendRequest(server, getRoute('PATCH /me'));
+    await waitForBlockedQuery();
+    return transaction.queryRows('SELECT id FROM events ORDER BY id FOR UPDATE SKIP LOCKED');
+  });
+  await responsePromise;
+
+  expect(lockableEvents).toEqual(events);
 });
 
 test('every write of one user at the same time causes no server error', async () => {
