@@ -1,23 +1,20 @@
 import { redemptionSchema } from '@pipit/domain/bookings';
-import { idSchema, instantSchema } from '@pipit/domain/common';
-import { z } from 'zod';
-import { createCursorSchema } from '../lib/pagination.js';
+import { readBearerToken } from '../lib/bearerToken.js';
+import { historyQuerySchema } from '../lib/pagination.js';
 import { parseInput } from '../lib/validation.js';
 import { verifyCheckinKey } from '../services/checkins.keys.service.js';
 import { getPoints, listCheckins } from '../services/checkins.points.service.js';
 import { redeemPass } from '../services/checkins.redeem.service.js';
 
-const listQuerySchema = z.object({ cursor: createCursorSchema(instantSchema, idSchema) });
-
 export async function handleRedeemPass(request, response) {
-  const checkinKey = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const checkinKey = readBearerToken(request);
   const courseId = await verifyCheckinKey(request.dependencies, checkinKey);
   const { barcode } = parseInput(redemptionSchema, request.body);
   response.json(await redeemPass(request.dependencies, { courseId, barcode, now: new Date() }));
 }
 
 export async function handleListCheckins(request, response) {
-  const { cursor } = parseInput(listQuerySchema, request.query);
+  const { cursor } = parseInput(historyQuerySchema, request.query);
   response.json(await listCheckins(request.dependencies, request.userId, cursor));
 }
 

@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@pipit/domain/common';
 import { newPhotoCardSchema } from '@pipit/domain/photoCards';
+import { sendMediaFile } from '../lib/mediaResponse.js';
 import { parseInput } from '../lib/validation.js';
 import {
   createPhotoCard,
@@ -16,8 +17,7 @@ export async function handleListPhotoCards(request, response) {
 export async function handleGetPhotoCardImage(request, response) {
   const { id } = parseInput(idParamsSchema, request.params);
   const mediaPath = await getPhotoCardMediaPath(request.dependencies, request.userId, id);
-  // Without `root`, Express refuses a MEDIA_DIRECTORY that lies under a dot directory.
-  response.sendFile(mediaPath, { root: request.dependencies.config.mediaDirectory });
+  sendMediaFile(request.dependencies, response, mediaPath);
 }
 
 export async function handleCreatePhotoCard(request, response) {

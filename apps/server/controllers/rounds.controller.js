@@ -1,16 +1,14 @@
-import { idParamsSchema, idSchema, instantSchema } from '@pipit/domain/common';
+import { idParamsSchema, idSchema } from '@pipit/domain/common';
 import { holeNumberSchema } from '@pipit/domain/courses';
 import { eventIdSchema } from '@pipit/domain/events';
 import { newRoundSchema, roundStatusSchema, scoreSchema } from '@pipit/domain/rounds';
 import { z } from 'zod';
-import { createCursorSchema } from '../lib/pagination.js';
+import { historyQuerySchema } from '../lib/pagination.js';
 import { parseInput } from '../lib/validation.js';
 import { createRound } from '../services/rounds.create.service.js';
 import { getRound, listRounds } from '../services/rounds.read.service.js';
 import { deleteRound, endRound } from '../services/rounds.update.service.js';
 import { saveScore } from '../services/scores.service.js';
-
-const listQuerySchema = z.object({ cursor: createCursorSchema(instantSchema, idSchema) });
 
 const roundSchema = newRoundSchema.extend({
   eventId: eventIdSchema.pipe(idSchema).nullable().default(null),
@@ -23,7 +21,7 @@ const scoreParamsSchema = z.object({
 });
 
 export async function handleListRounds(request, response) {
-  const { cursor } = parseInput(listQuerySchema, request.query);
+  const { cursor } = parseInput(historyQuerySchema, request.query);
   response.json(await listRounds(request.dependencies, request.userId, cursor));
 }
 

@@ -1,15 +1,11 @@
-import { idParamsSchema, idSchema, instantSchema } from '@pipit/domain/common';
+import { idParamsSchema, idSchema } from '@pipit/domain/common';
 import { shotSchema } from '@pipit/domain/shots';
-import { z } from 'zod';
-import { createCursorSchema } from '../lib/pagination.js';
+import { historyQuerySchema } from '../lib/pagination.js';
 import { parseInput } from '../lib/validation.js';
 import { listShots } from '../services/shots.read.service.js';
 import { deleteShot, saveShot } from '../services/shots.write.service.js';
 
-const listQuerySchema = z.object({
-  roundId: idSchema.optional(),
-  cursor: createCursorSchema(instantSchema, idSchema),
-});
+const listQuerySchema = historyQuerySchema.extend({ roundId: idSchema.optional() });
 
 export async function handleListShots(request, response) {
   const query = parseInput(listQuerySchema, request.query);

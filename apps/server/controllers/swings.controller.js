@@ -1,7 +1,8 @@
-import { idParamsSchema, idSchema, instantSchema } from '@pipit/domain/common';
+import { idParamsSchema, idSchema } from '@pipit/domain/common';
 import { SWING_PHASE_NAMES } from '@pipit/domain/swings';
 import { z } from 'zod';
-import { createCursorSchema } from '../lib/pagination.js';
+import { sendMediaFile } from '../lib/mediaResponse.js';
+import { historyQuerySchema } from '../lib/pagination.js';
 import { parseInput } from '../lib/validation.js';
 import { createSwing } from '../services/swings.create.service.js';
 import { getSwingFilePath } from '../services/swings.media.service.js';
@@ -17,7 +18,6 @@ import {
 const MEDIA_HEADERS = { 'Cache-Control': 'private, max-age=86400', Vary: 'Authorization' };
 
 const uploadFieldsSchema = z.object({ id: idSchema.optional() });
-const listQuerySchema = z.object({ cursor: createCursorSchema(instantSchema, idSchema) });
 const stillParamsSchema = z.object({ phaseName: z.enum(SWING_PHASE_NAMES) });
 
 export async function handleCreateSwing(request, response) {
@@ -37,7 +37,7 @@ export async function handleGetSwing(request, response) {
 }
 
 export async function handleListSwings(request, response) {
-  const { cursor } = parseInput(listQuerySchema, request.query);
+  const { cursor } = parseInput(historyQuerySchema, request.query);
   response.json(await listSwings(request.dependencies, request.userId, cursor));
 }
 
@@ -49,10 +49,8 @@ export async function handleDeleteSwing(request, response) {
 
 async function sendSwingFile({ dependencies, params, userId }, response, fileName) {
   const { id } = parseInput(idParamsSchema, params);
-  response.sendFile(await getSwingFilePath(dependencies, userId, id, fileName), {
-    root: dependencies.config.mediaDirectory,
-    headers: MEDIA_HEADERS,
-  });
+  const mediaPath = await getSwingFilePath(dependencies, userId, id, fileName);
+  sendMediaFile(dependencies, response, mediaPath, MEDIA_HEADERS);
 }
 
 export async function handleGetSwingVideo(request, response) {

@@ -1,3 +1,4 @@
+import { idSchema, instantSchema } from '@pipit/domain/common';
 import { z } from 'zod';
 
 /** Returns a schema for an optional `cursor` query parameter that encodes `valueSchemas`. */
@@ -8,6 +9,9 @@ export function createCursorSchema(...valueSchemas) {
     .pipe(z.tuple(valueSchemas))
     .optional();
 }
+
+/** The query of a list that is ordered by an instant and an ID. */
+export const historyQuerySchema = z.object({ cursor: createCursorSchema(instantSchema, idSchema) });
 
 /** Returns `{ items, nextCursor }` from `rows`, which were selected with `LIMIT pageSize + 1`. */
 export function buildPage(rows, pageSize, getCursorValues) {
