@@ -1,7 +1,8 @@
+import { finished } from 'node:stream';
 import { promisify } from 'node:util';
 
-function waitForExcessData(request, maxSizeBytes) {
-  return new Promise((resolve) => {
+async function waitForExcessData(request, maxSizeBytes) {
+  await new Promise((resolve) => {
     let sizeBytes = 0;
     request.on('data', (chunk) => {
       sizeBytes += chunk.length;
@@ -10,6 +11,8 @@ function waitForExcessData(request, maxSizeBytes) {
       }
     });
   });
+  // Node does not tell an answered request that its client hung up, so multer would keep its file.
+  finished(request.socket, () => request.destroy());
 }
 
 /**

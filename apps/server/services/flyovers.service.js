@@ -87,7 +87,9 @@ export async function attachFlyover(dependencies, courseId, holeNumber, filePath
     await convertVideo(filePath, mediaStore.resolvePath(videoPath));
   } catch (error) {
     await mediaStore.deletePath(videoPath);
-    throw error;
+    throw error.code === 'ENOSPC'
+      ? new Error('the volume of MEDIA_DIRECTORY is full', { cause: error })
+      : error;
   }
   await replaceVideoPath(dependencies, courseId, holeNumber, videoPath);
 }

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { createRange } from '@pipit/domain/common';
 import supertest from 'supertest';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { TEMPORARY_MEDIA_PATH } from '../../../lib/mediaStore.js';
 import { createUser, signInUser } from '../../../services/auth.service.js';
 import {
   createOrganizedEvent,
@@ -12,9 +14,8 @@ import {
   postMembership,
 } from '../../support/eventFactories.js';
 import { setUpTestServer } from '../../support/testServer.js';
+import { waitUntil } from '../../support/testSockets.js';
 
-const FORM_HEADERS = { 'content-type': 'multipart/form-data; boundary=b' };
-const JSON_HEADERS = { 'content-type': 'application/json' };
 const IMAGE_PART = '--b\r\nContent-Disposition: form-data; name="image"; filename="a"\r\n\r\n';
 
 const server = setUpTestServer();
@@ -25,24 +26,41 @@ async function createToken() {
   return (await signInUser(server.database, userId)).token;
 }
 
-describe('a body past its limit is refused before it ends', () => {
+/** Sends the start of a body, reads the error that answers it, and hangs up. */
+async function sendUnfinishedBody({ path, headers, bodyStart }) {
+  const upload = request(server.url + path, {
+    method: 'PUT',
+    headers: { ...headers, authorization: `Bearer ${await createToken()}` },
+  });
+  upload.write(bodyStart);
+  const [response] = await once(upload, 'response');
+  const { error } = await json(response);
+  upload.destroy();
+  return error;
+}
+
+describe('a body past its limit', () => {
+  const jsonRequest = { path: '/rounds/id', bodyStart: '{'.padEnd(70_000) };
+  const formRequest = {
+    path: '/photo-cards/id',
+    headers: { 'content-type': 'multipart/form-data; boundary=b' },
+    bodyStart: IMAGE_PART.padEnd(16_000_000),
+  };
+
   test.each([
-    ['declared JSON', '/rounds/id', { ...JSON_HEADERS, 'content-length': 1e9 }, '{', '64 kB'],
-    ['chunked JSON', '/rounds/id', JSON_HEADERS, '{'.padEnd(70_000), '64 kB'],
-    ['a chunked form', '/photo-cards/id', FORM_HEADERS, IMAGE_PART.padEnd(16_000_000), '15 MB'],
-  ])('for %s', async (description, path, headers, bodyStart, limit) => {
-    const upload = request(server.url + path, {
-      method: 'PUT',
-      headers: { ...headers, authorization: `Bearer ${await createToken()}` },
-    });
-    onTestFinished(() => {
-      upload.destroy();
-    });
+    ['declared JSON', { ...jsonRequest, headers: { 'content-length': 1e9 } }, '64 kB'],
+    ['chunked JSON', jsonRequest, '64 kB'],
+    ['a chunked form', formRequest, '15 MB'],
+  ])('is refused before it ends, for %s', async (description, options, limit) => {
+    expect((await sendUnfinishedBody(options)).message).toContain(`limit of ${limit}`);
+  });
 
-    upload.write(bodyStart);
-    const [response] = await once(upload, 'response');
+  test('leaves no file when the client hangs up after the refusal', async () => {
+    const directory = server.dependencies.mediaStore.resolvePath(TEMPORARY_MEDIA_PATH);
 
-    expect((await json(response)).error.message).toContain(`limit of ${limit}`);
+    await sendUnfinishedBody(formRequest);
+
+    await waitUntil(async () => expect(await readdir(directory)).toEqual([]));
   });
 });
 

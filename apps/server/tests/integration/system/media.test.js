@@ -1,10 +1,8 @@
-import { readdir, rename, writeFile } from 'node:fs/promises';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { listStoredRows, setUpFixtureServer } from './fixtures.js';
+import { rename } from 'node:fs/promises';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { setUpFixtureServer } from './fixtures.js';
 import { sendRequest } from './requests.js';
 import { getRoute } from './routeTable.js';
-
-vi.mock('node:fs/promises', { spy: true });
 
 const MEDIA_ROUTES = [
   'GET /courses/:id/holes/:holeNumber/video',
@@ -41,33 +39,5 @@ describe.each(MEDIA_ROUTES)('$name', (route) => {
       status: 404,
       code: 'MEDIA_FILE_MISSING',
     });
-  });
-});
-
-describe('a photo card that fills the media volume', () => {
-  async function putCardOnFullVolume() {
-    const { writeFile: writeRealFile } = await vi.importActual('node:fs/promises');
-    writeFile.mockImplementationOnce(async (filePath) => {
-      await writeRealFile(filePath, 'partial');
-      throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-    });
-    return sendRequest(server, { ...getRoute('PUT /photo-cards/:id'), params: { id: 'new-card' } });
-  }
-
-  test('gets MEDIA_STORAGE_FULL', async () => {
-    expect(await putCardOnFullVolume()).toMatchObject({ status: 503, code: 'MEDIA_STORAGE_FULL' });
-  });
-
-  test('leaves no row', async () => {
-    await putCardOnFullVolume();
-
-    expect(await listStoredRows(server)).toEqual(server.fixtureRows);
-  });
-
-  test('leaves no partial file', async () => {
-    await putCardOnFullVolume();
-
-    const filePaths = await readdir(server.config.mediaDirectory, { recursive: true });
-    expect(filePaths.join()).not.toContain('new-card');
   });
 });

@@ -1,5 +1,6 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startApiServer } from '../../../apiServer.js';
+import { createDatabase, isDatabaseUnavailable } from '../../../lib/database.js';
 import { createLogger } from '../../../lib/logger.js';
 import { connectSocket, waitUntil } from '../../support/testSockets.js';
 import { startDatabaseProxy } from './databaseProxy.js';
@@ -60,4 +61,13 @@ test('the process saves scores again after a database outage', async () => {
   proxy.start();
 
   await waitUntil(async () => expect((await sendRequest(server, route)).status).toBe(200));
+});
+
+test('a query that gets no answer fails as unavailable and frees its connection', async () => {
+  const config = { ...directServer.config, queryTimeoutMs: 1 };
+  const database = createDatabase(config, createLogger('silent'));
+  onTestFinished(database.close);
+
+  await expect(database.queryRows('SELECT pg_sleep(600)')).rejects.toSatisfy(isDatabaseUnavailable);
+  expect(database.pool.totalCount).toBe(0);
 });
