@@ -189,6 +189,11 @@ test('a live event', async ({ openPhone }) => {
   await captureScreen(phone, 'events/chat-offline');
   await phone.openTab('Leaderboard');
   await captureScreen(phone, 'events/leaderboard-offline');
+
+  const latePhone = await openPhone({ user: await createMember(getBackend(), event) });
+  await openEvent(latePhone, event);
+  await expect(latePhone.getByLabel('You, not started')).toHaveCount(2);
+  await captureScreen(latePhone, 'events/leaderboard-pinned');
 });
 
 test('a Stableford result', async ({ openPhone }) => {

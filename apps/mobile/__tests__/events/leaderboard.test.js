@@ -21,6 +21,12 @@ jest.mock('../../src/components/events/eventText.js', () => {
   return { ...eventText, formatRowScore: jest.fn(eventText.formatRowScore) };
 });
 
+function buildField() {
+  return createRange(1, 144).map((rank) =>
+    buildRow({ userId: `user-${rank}`, displayName: `Player ${rank}` }, { rank, toPar: rank }),
+  );
+}
+
 describe('the leaderboard', () => {
   test('shows a live update', async () => {
     const { realtime } = await openEvent();
@@ -32,9 +38,7 @@ describe('the leaderboard', () => {
 
   test('re-renders only the changed row of 144', async () => {
     const { realtime } = await openEvent();
-    const rows = createRange(1, 144).map((rank) =>
-      buildRow({ userId: `user-${rank}`, displayName: `Player ${rank}` }, { rank, toPar: rank }),
-    );
+    const rows = buildField();
     realtime.publishRows(EVENT.id, rows);
     await screen.findByText('Player 14');
     formatRowScore.mockClear();
@@ -47,6 +51,14 @@ describe('the leaderboard', () => {
 
     const renderedIds = formatRowScore.mock.calls.map(([row]) => row.participantId);
     expect(new Set(renderedIds)).toEqual(new Set(['user-3']));
+  });
+
+  test("repeats the user's row above a list in which it is far down", async () => {
+    const { realtime } = await openEvent();
+
+    realtime.publishRows(EVENT.id, [...buildField(), buildRow(OWN_MEMBER, { rank: 145 })]);
+
+    expect(await screen.findByLabelText(/^You, position 145/)).toBeOnTheScreen();
   });
 
   test("expands a row into that player's card", async () => {

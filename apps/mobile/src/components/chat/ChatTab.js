@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/AuthContext.js';
 import { Column, RADII, Skeleton, SPACING, StateView } from '../../design-system/index.js';
@@ -26,6 +27,14 @@ export function ChatTab({ event, query }) {
   const menu = useMessageMenu(event);
   const paging = useAction(() => events.chat.loadOlderMessages(event.id), { isErrorInline: true });
   const hasOlderMessages = Boolean(query.data?.nextCursor);
+  const listRef = useRef(null);
+  const newestOwnId = messages[0]?.userId === userId ? messages[0].id : null;
+
+  useEffect(() => {
+    if (newestOwnId) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [newestOwnId]);
 
   if (messages.length === 0 && !query.data) {
     return (
@@ -54,6 +63,7 @@ export function ChatTab({ event, query }) {
         </ScrollView>
       ) : (
         <FlatList
+          ref={listRef}
           inverted
           data={messages}
           renderItem={({ item }) => (

@@ -11,6 +11,7 @@ import {
   createCourse,
   createUser,
   putRound,
+  putScore,
 } from '../../support/factories.js';
 import { setUpTestServer } from '../../support/testServer.js';
 
@@ -189,6 +190,19 @@ describe('a round in an event', () => {
     });
 
     expect(response.body.error.code).toBe('EVENT_ROUND_EXISTS');
+  });
+
+  test.each([
+    ['stroke', 400],
+    ['net', 400],
+    ['stableford', 200],
+  ])('of format %s answers a picked-up hole with %i', async (scoringFormat, expectedStatus) => {
+    const { organizer, event } = await createOrganizedEvent(server, { scoringFormat });
+    const round = await playEventRound(organizer, event);
+
+    const response = await putScore(organizer, round.id, 1, { strokes: 6, isPickedUp: true });
+
+    expect(response.status).toBe(expectedStatus);
   });
 
   test('is refused for a gallery member', async () => {
