@@ -3,8 +3,8 @@ const { readBuildSettings, selectBundleSettings } = require('./config/buildSetti
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`. The worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // zod uses `export * as`.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
   overrides: [
     {
       test: (filePath) => filePath === path.join(__dirname, 'src/platform/appConfig.js'),

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 import {
   Column,
   Figure,
   Icon,
   ListGroup,
   ListRow,
-  MOTION_DURATION_MS,
+  FadeIn,
   Text,
 } from '../../design-system/index.js';
 import { useApiQuery } from '../../hooks/useApiQuery.js';
@@ -25,9 +24,9 @@ export function ScannedPass({ booking }) {
     <>
       <PassCard booking={booking}>
         <Column align="center">
-          <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)}>
+          <FadeIn>
             <Icon name="checkmark-circle" size={72} color="accent" />
-          </Animated.View>
+          </FadeIn>
           <Figure size={40} color="onHero" role="heading">
             Checked in
           </Figure>

@@ -1,44 +1,18 @@
-import PropTypes from 'prop-types';
 import { useState } from 'react';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSession } from '../../context/AuthContext.js';
-import {
-  Card,
-  CardList,
-  Column,
-  MOTION_DURATION_MS,
-  SPACING,
-  StateView,
-  stylePropType,
-} from '../../design-system/index.js';
+import { Card, CardList, Column, SPACING, StateView } from '../../design-system/index.js';
 import { useLeaderboard } from '../../hooks/events/useEventQueries.js';
 import { StaleDataBanner } from '../common/StaleDataBanner.js';
 import { InvitationCard } from './InvitationCard.js';
 import { LeaderboardHeader, LeaderboardRow } from './LeaderboardRow.js';
 import { ParticipantCard } from './ParticipantCard.js';
 import { eventPropType } from './propTypes.js';
+import { SlidingCell } from './SlidingCell.js';
 import { TabFallback } from './TabFallback.js';
 import { WinnerCard } from './WinnerCard.js';
 
-// Reanimated skips the transition when Reduce Motion is on.
-const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
-
 /** The user's row is repeated above the list when its index is at least this. */
 const MIN_PINNED_INDEX = 8;
-
-function SlidingCell({ style, onLayout, children }) {
-  return (
-    <Animated.View layout={ROW_TRANSITION} style={style} onLayout={onLayout}>
-      {children}
-    </Animated.View>
-  );
-}
-
-SlidingCell.propTypes = {
-  style: stylePropType,
-  onLayout: PropTypes.func,
-  children: PropTypes.node,
-};
 
 export function LeaderboardTab({ event }) {
   const { userId } = useSession();

@@ -1,7 +1,6 @@
 import PropTypes from 'prop-types';
-import { Image, StyleSheet, View } from 'react-native';
+import { Animated, Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { useCropGesture } from '../../hooks/photoCards/useCropGesture.js';
 import { CardArtwork } from './CardArtwork.js';
 import { FRAMES, getPhotoViewport } from './frames/index.js';

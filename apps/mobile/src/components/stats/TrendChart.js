@@ -22,7 +22,6 @@ export function TrendChart({ trend, onOpenRound }) {
   // The chart selects a point on touch-down, also when a scroll begins, so only a tap opens it.
   const touchedPointRef = useRef(null);
   const tapGesture = useTapGesture({
-    disableReanimated: true,
     maxDistance: MAX_TAP_MOVEMENT,
     onActivate: () => touchedPointRef.current && onOpenRound(touchedPointRef.current.roundId),
   });

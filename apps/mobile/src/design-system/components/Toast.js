@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_DURATION_MS, RADII, SPACING } from '../tokens.js';
+import { RADII, SPACING } from '../tokens.js';
 import { Banner } from './Banner.js';
+import { FadeIn } from './FadeIn.js';
 
 const styles = StyleSheet.create({
   toast: {
@@ -20,16 +20,13 @@ export function Toast({ message, isError }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Animated.View
-      entering={FadeIn.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, { top: insets.top + SPACING.sm }]}
-    >
+    <FadeIn style={[styles.toast, { top: insets.top + SPACING.sm }]}>
       <Banner
         message={message}
         tone={isError ? 'error' : 'success'}
         icon={isError ? 'alert-circle' : 'checkmark-circle'}
       />
-    </Animated.View>
+    </FadeIn>
   );
 }
 

@@ -46,7 +46,6 @@ export function useTarget({ hole, lineOfPlay }, camera, { origin, clubs }) {
   }
 
   const gesture = usePanGesture({
-    disableReanimated: true,
     minDistance: 0,
     onBegin: grabTarget,
     onUpdate: moveTarget,

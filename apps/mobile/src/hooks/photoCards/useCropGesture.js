@@ -1,11 +1,11 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { Animated } from 'react-native';
 import {
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import {
   calculatePhotoBounds,
   DEFAULT_CROP,
@@ -18,64 +18,54 @@ const MAX_TAP_DISTANCE = 24;
 
 /**
  * Returns the `gesture` that moves and zooms `photo` in `viewport`, starting from `crop`, and the
- * `photoStyle` that follows it on the UI thread. `onCropChange(crop)` is called when a gesture ends.
+ * `photoStyle` that follows it without a render. `onCropChange(crop)` is called when a gesture ends.
  */
 export function useCropGesture({ photo, viewport, crop, onCropChange }) {
-  const liveCrop = useSharedValue(crop);
+  const liveCrop = useRef(crop);
+  const [offset] = useState(() => new Animated.ValueXY());
+  const [scale] = useState(() => new Animated.Value(1));
   const { width, height } = calculatePhotoBounds(photo, viewport, DEFAULT_CROP);
 
-  const commitCrop = () => {
-    'worklet';
+  function showCrop(nextCrop) {
+    liveCrop.current = nextCrop;
+    const bounds = calculatePhotoBounds(photo, viewport, nextCrop);
+    // A view scales around its center.
+    offset.setValue({
+      x: bounds.left + (bounds.width - width) / 2,
+      y: bounds.top + (bounds.height - height) / 2,
+    });
+    scale.setValue(nextCrop.zoom);
+  }
 
-    scheduleOnRN(onCropChange, liveCrop.get());
-  };
+  // Another frame has another viewport, in which the same crop lies elsewhere.
+  useLayoutEffect(() => showCrop(liveCrop.current));
+
+  const commitCrop = () => onCropChange(liveCrop.current);
+  const zoomPhoto = (change) => showCrop(zoomCrop(photo, viewport, liveCrop.current, change));
 
   const pan = usePanGesture({
     averageTouches: true,
-    onUpdate: (event) => {
-      'worklet';
-
-      liveCrop.set(moveCrop(photo, viewport, liveCrop.get(), event));
-    },
+    onUpdate: (change) => showCrop(moveCrop(photo, viewport, liveCrop.current, change)),
     onDeactivate: commitCrop,
   });
-  const pinch = usePinchGesture({
-    onUpdate: (event) => {
-      'worklet';
-
-      liveCrop.set(zoomCrop(photo, viewport, liveCrop.get(), event));
-    },
-    onDeactivate: commitCrop,
-  });
+  const pinch = usePinchGesture({ onUpdate: zoomPhoto, onDeactivate: commitCrop });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
-    onActivate: ({ x, y }) => {
-      'worklet';
-
-      const { zoom } = liveCrop.get();
-      const scaleChange = zoom > 1 ? 1 / zoom : DOUBLE_TAP_ZOOM;
-      liveCrop.set(
-        zoomCrop(photo, viewport, liveCrop.get(), { scaleChange, focalX: x, focalY: y }),
-      );
+    onActivate({ x, y }) {
+      const { zoom } = liveCrop.current;
+      zoomPhoto({ scaleChange: zoom > 1 ? 1 / zoom : DOUBLE_TAP_ZOOM, focalX: x, focalY: y });
       commitCrop();
     },
   });
 
-  const animatedStyle = useAnimatedStyle(() => {
-    const bounds = calculatePhotoBounds(photo, viewport, liveCrop.get());
-    // A view scales around its center.
-    return {
-      transform: [
-        { translateX: bounds.left + (bounds.width - width) / 2 },
-        { translateY: bounds.top + (bounds.height - height) / 2 },
-        { scale: bounds.width / width },
-      ],
-    };
-  });
-
   return {
     gesture: useSimultaneousGestures(pan, pinch, doubleTap),
-    photoStyle: [{ position: 'absolute', width, height }, animatedStyle],
+    photoStyle: {
+      position: 'absolute',
+      width,
+      height,
+      transform: [...offset.getTranslateTransform(), { scale }],
+    },
   };
 }

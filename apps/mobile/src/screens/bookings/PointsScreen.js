@@ -1,6 +1,5 @@
 import { CHECKIN_POINTS } from '@pipit/domain/bookings';
 import { useNavigation } from '@react-navigation/native';
-import { isThisYear } from 'date-fns/isThisYear';
 import { PointsHero } from '../../components/bookings/PointsHero.js';
 import { DateBlock } from '../../components/common/DateBlock.js';
 import { QueryFallback } from '../../components/common/QueryFallback.js';
@@ -20,17 +19,14 @@ import {
   Text,
 } from '../../design-system/index.js';
 import { useApiList, useApiQuery } from '../../hooks/useApiQuery.js';
-import { convertToDate, formatDate } from '../../utils/dates.js';
+import { formatDistantYear } from '../../utils/dates.js';
 import { joinDetails } from '../../utils/format.js';
 
 function renderCheckin({ courseName, date, points }) {
   return (
     <ListRow
       title={courseName}
-      subtitle={joinDetails(
-        'Check-in',
-        !isThisYear(convertToDate(date)) && formatDate(date, 'yyyy'),
-      )}
+      subtitle={joinDetails('Check-in', formatDistantYear(date))}
       leading={<DateBlock date={date} />}
       trailing={<Figure size={24} color="success">{`+${points}`}</Figure>}
     />

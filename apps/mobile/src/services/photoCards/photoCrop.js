@@ -1,7 +1,6 @@
 // A crop is `{ zoom, centerX, centerY }`. At zoom 1 the photo just covers its viewport, and the
 // center is the point of the photo, in fractions of its size, that lies in the viewport's middle.
 // It holds no length, so one crop serves the editor, the thumbnails and the rendered image.
-// The functions are worklets, because gestures call them on the UI thread.
 
 const MAX_ZOOM = 3;
 
@@ -9,8 +8,6 @@ export const DEFAULT_CROP = { zoom: 1, centerX: 0.5, centerY: 0.5 };
 
 /** Returns the photo's `{ left, top, width, height }` in `viewport`, which it always covers. */
 export function calculatePhotoBounds(photo, viewport, { zoom, centerX, centerY }) {
-  'worklet';
-
   const scale = zoom * Math.max(viewport.width / photo.width, viewport.height / photo.height);
   const width = photo.width * scale;
   const height = photo.height * scale;
@@ -27,8 +24,6 @@ export function calculatePhotoBounds(photo, viewport, { zoom, centerX, centerY }
 
 /** Returns `crop` after a drag of `changeX` and `changeY` points. */
 export function moveCrop(photo, viewport, crop, { changeX, changeY }) {
-  'worklet';
-
   const { left, top, width, height } = calculatePhotoBounds(photo, viewport, crop);
   return {
     zoom: crop.zoom,
@@ -39,8 +34,6 @@ export function moveCrop(photo, viewport, crop, { changeX, changeY }) {
 
 /** Returns `crop` magnified by `scaleChange` around the viewport's point `focalX`, `focalY`. */
 export function zoomCrop(photo, viewport, crop, { scaleChange, focalX, focalY }) {
-  'worklet';
-
   const zoom = Math.min(MAX_ZOOM, Math.max(1, crop.zoom * scaleChange));
   const factor = zoom / crop.zoom;
   const { left, top, width, height } = calculatePhotoBounds(photo, viewport, crop);
