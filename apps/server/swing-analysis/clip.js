@@ -12,7 +12,7 @@ import {
 export const DETAIL_QUALITY = { maxSidePixels: 480, maxFrameRate: 60 };
 
 /** Enough to find where in a long video the swing is. */
-export const OVERVIEW_QUALITY = { maxSidePixels: 320, maxFrameRate: 15 };
+export const OVERVIEW_QUALITY = { maxSidePixels: 256, maxFrameRate: 15 };
 
 const MAX_CLIP_SIZE_BYTES = 150 * 1024 * 1024;
 
