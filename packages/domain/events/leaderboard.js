@@ -4,8 +4,8 @@ import { isCardComplete } from './participants.js';
 
 const STABLEFORD_PAR_POINTS = 2;
 
-/** The sections of a leaderboard, in order. Only the first two are ranked. */
-const TIERS = { scored: 0, incomplete: 1, unscored: 2, withdrawn: 3 };
+/** The sections of a leaderboard, in order. Only the first is ranked. */
+const TIERS = { scored: 0, unscored: 1, withdrawn: 2 };
 
 /** Returns the figure that orders a live leaderboard; lower is better. `totals` may be a row. */
 export function calculateLiveScore(totals, scoringFormat) {
@@ -15,25 +15,18 @@ export function calculateLiveScore(totals, scoringFormat) {
   return scoringFormat === 'net' ? totals.netToPar : totals.toPar;
 }
 
-function buildSortKey({ card, isWithdrawn }, { scoringFormat, usesCountback }, isFinal) {
+function buildSortKey({ card, isWithdrawn }, { status, scoringFormat, usesCountback }) {
   if (isWithdrawn || card.totals.playedHoleCount === 0) {
     return { tier: isWithdrawn ? TIERS.withdrawn : TIERS.unscored, score: 0, countback: [] };
   }
 
-  const liveScore = calculateLiveScore(card.totals, scoringFormat);
-  const isStableford = scoringFormat === 'stableford';
-  if (!isFinal) {
-    return { tier: TIERS.scored, score: liveScore, countback: [] };
-  }
-  if (!isStableford && !isCardComplete(card)) {
-    return { tier: TIERS.incomplete, score: liveScore, countback: [] };
-  }
-
+  const holeCounts = status === 'closed' && usesCountback ? COUNTBACK_HOLE_COUNTS : [];
   return {
     tier: TIERS.scored,
-    score: isStableford ? -card.totals.stablefordPoints : liveScore,
-    countback: (usesCountback ? COUNTBACK_HOLE_COUNTS : []).map((holeCount) =>
-      calculateCountbackScore(card, scoringFormat, holeCount),
+    score: calculateLiveScore(card.totals, scoringFormat),
+    // An incomplete card loses every countback.
+    countback: holeCounts.map((holeCount) =>
+      isCardComplete(card) ? calculateCountbackScore(card, scoringFormat, holeCount) : Infinity,
     ),
   };
 }
@@ -56,13 +49,9 @@ function compareSortKeys(a, b) {
 
 /** Returns `[{ sortKey, participants }]`, best first. The participants of a group share a rank. */
 function groupByRank(event, participants) {
-  // If play stopped before anyone completed a card, the live order stands.
-  const isFinal =
-    event.status === 'closed' &&
-    participants.some(({ card, isWithdrawn }) => !isWithdrawn && isCardComplete(card));
   const countHoles = ({ participant }) => participant.card.totals.playedHoleCount;
   const sortedItems = participants
-    .map((participant) => ({ participant, sortKey: buildSortKey(participant, event, isFinal) }))
+    .map((participant) => ({ participant, sortKey: buildSortKey(participant, event) }))
     .sort((a, b) => compareSortKeys(a.sortKey, b.sortKey) || countHoles(b) - countHoles(a));
 
   const groups = [];
@@ -101,7 +90,7 @@ export function buildLeaderboardRows(event, participants) {
   const rows = [];
 
   groups.forEach(({ sortKey, participants: tiedParticipants }, index) => {
-    const isRanked = sortKey.tier < TIERS.unscored;
+    const isRanked = sortKey.tier === TIERS.scored;
     const countbackHoleCount = [groups[index + 1], groups[index - 1]]
       .filter(Boolean)
       .map((neighbor) => COUNTBACK_HOLE_COUNTS[findCountbackIndex(sortKey, neighbor.sortKey)])

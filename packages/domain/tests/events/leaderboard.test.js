@@ -79,36 +79,22 @@ describe('a live leaderboard', () => {
 });
 
 describe('a final result', () => {
-  test('ranks a complete stroke-play card ahead of an incomplete one', () => {
-    const participants = [
-      buildParticipant('Ana', [3]),
-      buildParticipant('Ben', buildFullCard({ 1: 6 })),
-    ];
+  test.each(['stroke', 'net', 'stableford'])(
+    'freezes the live %s order, unfinished cards included',
+    (scoringFormat) => {
+      const participants = [
+        buildParticipant('Ana', buildFullCard()),
+        buildParticipant('Ben', Array(17).fill(3)),
+      ];
 
-    expect(listPositions(participants, CLOSED)).toEqual(['1 Ben', '2 Ana']);
-  });
+      expect(listPositions(participants, { ...CLOSED, scoringFormat })).toEqual(['1 Ben', '2 Ana']);
+    },
+  );
 
-  test('ranks Stableford cards by total points, complete or not', () => {
-    const participants = [
-      buildParticipant('Ana', [3]),
-      buildParticipant('Ben', buildFullCard()),
-      buildParticipant('Cy', Array(17).fill(3)),
-    ];
+  test('gives a countback to the complete card of a tie', () => {
+    const participants = [buildParticipant('Ana', [4]), buildParticipant('Ben', buildFullCard())];
 
-    expect(listPositions(participants, { ...CLOSED, scoringFormat: 'stableford' })).toEqual([
-      '1 Cy',
-      '2 Ben',
-      '3 Ana',
-    ]);
-  });
-
-  test('keeps the live order when no card is complete', () => {
-    const participants = [buildParticipant('Ana', [4, 4, 4]), buildParticipant('Ben', [3])];
-
-    expect(listPositions(participants, { ...CLOSED, scoringFormat: 'stableford' })).toEqual([
-      '1 Ben',
-      '2 Ana',
-    ]);
+    expect(listPositions(participants, COUNTBACK)).toEqual(['1 Ben', '2 Ana']);
   });
 
   test('leaves a tie when the organizer did not choose countback', () => {
