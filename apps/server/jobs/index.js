@@ -29,9 +29,11 @@ export async function startWorker({ config, logger }) {
   const cleanupTimer = setInterval(cleanTemporaryMedia, MAX_TEMPORARY_AGE_MS);
 
   for (const [queueName, handleJob] of Object.entries(JOB_HANDLERS)) {
-    await dependencies.jobQueue.work(queueName, WORK_OPTIONS, ([job]) =>
-      handleJob(dependencies, job.data),
-    );
+    await dependencies.jobQueue.work(queueName, WORK_OPTIONS, async ([job]) => {
+      await handleJob(dependencies, job.data);
+      // A job's data holds a user's ID, which must not outlive their account.
+      await dependencies.jobQueue.deleteJob(queueName, job.id);
+    });
   }
   logger.info('Worker started');
 

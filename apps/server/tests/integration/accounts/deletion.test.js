@@ -118,14 +118,15 @@ describe("a deleted user's data", () => {
     },
   );
 
-  test('leaves their ID only in the job that deletes their files', async () => {
+  test('leaves their ID in no table once the worker has run', async () => {
     const { user, event } = await createUserWithData(server);
     await requestResetCode(server, standIns.inbox, user.email);
     await patchEventStatus(user, event, 'closed').expect(200);
 
     await deleteAccount(user).expect(200);
 
-    expect(await findTablesContaining([user.id])).toEqual(['pgboss.job']);
+    onTestFinished((await startWorker(server.dependencies)).close);
+    await expect.poll(() => findTablesContaining([user.id]), WAIT_OPTIONS).toEqual([]);
   });
 
   test('leaves no file', async () => {
