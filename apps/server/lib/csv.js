@@ -9,6 +9,6 @@ export function formatCsv(rows) {
     bom: true,
     record_delimiter: 'windows',
     quoted_match: /[\r\n;]/,
-    cast: { string: (value) => ({ value, escape_formulas: true }) },
+    escape_formulas: true,
   });
 }
