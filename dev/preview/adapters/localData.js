@@ -78,4 +78,7 @@ export const files = {
   },
 
   writeTemporaryFile: async (fileName, text) => URL.createObjectURL(new File([text], fileName)),
+
+  // Object URLs end with the page.
+  deleteTemporaryFiles: async () => {},
 };

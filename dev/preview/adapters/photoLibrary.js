@@ -58,7 +58,7 @@ export const photoLibrary = {
   loadPhoto: async (asset) => getSamplePhoto(asset.id),
   loadVideo: (asset) => loadSampleClip(asset.sceneName),
   exportImage: async (source) => source.uri,
-  deleteTemporaryFiles: async () => {},
+
   requestSavePermission: async () => ((await getPermission()) === 'denied' ? 'denied' : 'granted'),
 
   async saveImage() {

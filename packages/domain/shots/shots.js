@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema, latitudeSchema, longitudeSchema } from '../common/index.js';
 import { calculateDistanceM } from '../geometry/index.js';
 
-export const MIN_SHOT_DISTANCE_M = 5;
+const MIN_SHOT_DISTANCE_M = 5;
 export const MAX_SHOT_DISTANCE_M = 450;
 
 /** Floating-point error must not refuse a shot of exactly the minimum or maximum distance. */

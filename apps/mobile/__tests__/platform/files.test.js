@@ -56,6 +56,14 @@ test('createFormPart describes the stored file by its file URI', async () => {
 test('writeTemporaryFile writes to the cache and resolves to an encoded URI', async () => {
   const uri = await files.writeTemporaryFile('my rounds.csv', 'text');
 
-  expect(writeFile).toHaveBeenCalledWith('/app/caches/my rounds.csv', 'text', 'utf8');
-  expect(uri).toBe('file:///app/caches/my%20rounds.csv');
+  expect(writeFile).toHaveBeenCalledWith('/app/caches/media/my rounds.csv', 'text', 'utf8');
+  expect(uri).toBe('file:///app/caches/media/my%20rounds.csv');
+});
+
+test('deleteTemporaryFiles deletes only its own directory of the cache', async () => {
+  exists.mockResolvedValueOnce(true);
+
+  await files.deleteTemporaryFiles();
+
+  expect(unlink.mock.calls).toEqual([['/app/caches/media']]);
 });

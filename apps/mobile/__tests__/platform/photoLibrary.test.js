@@ -3,7 +3,6 @@ import {
   copyAssetsVideoIOS,
   copyFile,
   downloadFile,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Image, Platform } from 'react-native';
@@ -165,12 +164,6 @@ describe('files', () => {
     downloadFile.mockReturnValueOnce({ promise: Promise.resolve({ statusCode: 410 }) });
 
     await expect(photoLibrary.exportImage(REMOTE_SOURCE)).rejects.toThrow('status 410');
-  });
-
-  test('deletes only its own directory of the cache', async () => {
-    await photoLibrary.deleteTemporaryFiles();
-
-    expect(unlink.mock.calls).toEqual([['/cache/media']]);
   });
 });
 

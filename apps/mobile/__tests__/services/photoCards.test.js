@@ -162,7 +162,7 @@ describe('a card of a round that is on the server', () => {
   test('leaves no exported copy after the account is deleted', async () => {
     await session.closeSession('accountDeleted');
 
-    expect(device.platformAdapters.photoLibrary.deleteTemporaryFiles).toHaveBeenCalled();
+    expect(device.platformAdapters.files.deleteTemporaryFiles).toHaveBeenCalled();
   });
 });
 

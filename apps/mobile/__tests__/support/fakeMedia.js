@@ -60,7 +60,7 @@ export function createFakePhotoLibrary() {
     loadPhoto: jest.fn(async ({ id }) => ({ uri: `file:///${id}.jpg`, width: 3200, height: 2400 })),
     loadVideo: jest.fn(async ({ id }) => ({ uri: `file:///${id}.mp4`, mimeType: 'video/mp4' })),
     exportImage: jest.fn(async (source) => source.uri),
-    deleteTemporaryFiles: jest.fn(async () => {}),
+
     saveImage: jest.fn(async () => {}),
   };
   return photoLibrary;

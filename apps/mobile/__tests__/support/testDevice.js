@@ -92,6 +92,7 @@ export function createTestDevice({ user = USER, course = COURSE, adapters = {} }
     files: {
       storeFile: jest.fn(async () => {}),
       deletePath: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(async () => {}),
       getFileUri: async (storedPath) => `file:///${storedPath}`,
       createFormPart: async (storedPath) => storedPath,
       writeTemporaryFile: jest.fn(async (fileName) => `file:///${fileName}`),

@@ -10,7 +10,8 @@ import {
   usePhotoOutput,
   useVideoOutput,
 } from 'react-native-vision-camera';
-import { createTemporaryPath, describePhoto } from './mediaFiles.js';
+import { describePhoto } from './mediaFiles.js';
+import { createTemporaryPath } from './temporaryFiles.js';
 
 const POSITIONS = ['back', 'front'];
 const PHOTO_OPTIONS = { containerFormat: 'jpeg', targetResolution: CommonResolutions.QHD_4_3 };

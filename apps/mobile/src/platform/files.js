@@ -1,5 +1,4 @@
 import {
-  CachesDirectoryPath,
   copyFile,
   DocumentDirectoryPath,
   exists,
@@ -7,6 +6,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { deleteTemporaryFiles, resolveTemporaryPath } from './temporaryFiles.js';
 
 const FILE_SCHEME = 'file://';
 
@@ -56,8 +56,10 @@ export const files = {
 
   /** Writes `text` to a temporary file for sharing, and resolves to its URI. */
   async writeTemporaryFile(fileName, text) {
-    const filePath = `${CachesDirectoryPath}/${fileName}`;
+    const filePath = await resolveTemporaryPath(fileName);
     await writeFile(filePath, text, 'utf8');
     return FILE_SCHEME + encodeURI(filePath);
   },
+
+  deleteTemporaryFiles,
 };

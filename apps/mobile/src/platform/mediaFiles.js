@@ -1,28 +1,6 @@
-import {
-  CachesDirectoryPath,
-  copyFile,
-  downloadFile,
-  exists,
-  mkdir,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
-import { nanoid } from 'nanoid';
+import { copyFile, downloadFile } from '@dr.pogodin/react-native-fs';
 import { Image } from 'react-native';
-
-const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/media`;
-
-/** Resolves to an unused path that ends in `extension`, in a directory that the system may purge. */
-export async function createTemporaryPath(extension) {
-  await mkdir(TEMPORARY_DIRECTORY);
-  return `${TEMPORARY_DIRECTORY}/pipit-${nanoid()}.${extension}`;
-}
-
-/** Deletes every file that the camera and the photo library have handed to the app. */
-export async function deleteTemporaryFiles() {
-  if (await exists(TEMPORARY_DIRECTORY)) {
-    await unlink(TEMPORARY_DIRECTORY);
-  }
-}
+import { createTemporaryPath } from './temporaryFiles.js';
 
 /** Resolves to `{ uri, width, height }`, with the size in pixels after the EXIF rotation. */
 export async function describePhoto(uri) {

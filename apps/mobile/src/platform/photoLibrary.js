@@ -9,12 +9,8 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import {
-  createTemporaryPath,
-  deleteTemporaryFiles,
-  describePhoto,
-  exportImage,
-} from './mediaFiles.js';
+import { describePhoto, exportImage } from './mediaFiles.js';
+import { createTemporaryPath } from './temporaryFiles.js';
 
 const PAGE_SIZE = 60;
 const MAX_PHOTO_SIDE_PIXELS = 3200;
@@ -123,8 +119,6 @@ export const photoLibrary = {
   },
 
   exportImage,
-
-  deleteTemporaryFiles,
 
   /** Asks for the least access that `saveImage` needs. Resolves to 'granted' or 'denied'. */
   async requestSavePermission() {

@@ -101,6 +101,7 @@ export async function openSession(options) {
     if (reason === 'accountDeleted') {
       await core.recordStore.clearRecords();
       await core.platformAdapters.files.deletePath(core.fileDirectory);
+      await core.platformAdapters.files.deleteTemporaryFiles();
     }
   }
 

@@ -8,7 +8,7 @@ import {
   SPACING,
   Text,
 } from '../../design-system/index.js';
-import { useIsKeyboardVisible } from '../../hooks/chat/useIsKeyboardVisible.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { MascotBadge } from './MascotBadge.js';
 
 const MIN_WINDOW_HEIGHT_FOR_LANDSCAPE = 800;

@@ -12,7 +12,7 @@ import {
   ThemeContext,
   THEMES,
 } from '../../design-system/index.js';
-import { useIsKeyboardVisible } from '../../hooks/chat/useIsKeyboardVisible.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useInvitation } from '../../hooks/events/useInvitation.js';
 import { formatDay, formatIsoDate } from '../../utils/dates.js';
 import { joinDetails } from '../../utils/format.js';

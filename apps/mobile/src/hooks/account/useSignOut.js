@@ -21,7 +21,7 @@ export function useSignOut() {
         : {
             title: `${formatCount(unsyncedCount, "change hasn't", "changes haven't")} synced`,
             message:
-              'Your latest scores and edits are only on this phone. They will upload the next time you sign in here.',
+              'Your latest scores, edits or videos are only on this phone. They will upload the next time you sign in here.',
             confirmLabel: 'Sign out anyway',
             isDestructive: true,
           };

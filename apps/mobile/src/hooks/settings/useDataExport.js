@@ -4,7 +4,7 @@ import { useAction } from '../useAction.js';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
-export const EXPORT_FORMATS = {
+const EXPORT_FORMATS = {
   json: {
     url: '/me/export',
     fileName: 'pipit-data.json',

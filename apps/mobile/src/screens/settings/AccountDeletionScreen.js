@@ -14,7 +14,7 @@ import {
   Sheet,
   Text,
 } from '../../design-system/index.js';
-import { useAccountDeletion } from '../../hooks/account/useAccountDeletion.js';
+import { useAuth } from '../../context/AuthContext.js';
 
 const DELETED_ITEMS = [
   'Rounds, scores and stats',
@@ -25,7 +25,7 @@ const DELETED_ITEMS = [
 ];
 
 export function AccountDeletionScreen() {
-  const deleteAccount = useAccountDeletion();
+  const { deleteAccount } = useAuth();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (

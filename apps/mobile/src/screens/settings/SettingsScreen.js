@@ -28,7 +28,7 @@ export function SettingsScreen() {
             routeName="SyncStatus"
             icon="sync-outline"
             title="Sync"
-            value={unsyncedCount === 0 ? 'Scores synced' : `${unsyncedCount} waiting`}
+            value={unsyncedCount === 0 ? 'Synced' : `${unsyncedCount} waiting`}
           />
           <NavigationRow routeName="LinkedAccounts" icon="link-outline" title="Linked accounts" />
           {hasPassword && (

@@ -60,11 +60,6 @@ export async function openPhotoCardServices(core) {
     downloadCards,
     countUnsyncedItems: () => outbox.store.getState().entries.length,
 
-    async close(reason) {
-      outbox.stop();
-      if (reason === 'accountDeleted') {
-        await core.platformAdapters.photoLibrary.deleteTemporaryFiles();
-      }
-    },
+    close: outbox.stop,
   };
 }
