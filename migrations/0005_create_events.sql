@@ -100,12 +100,13 @@ CREATE TRIGGER event_entries_raise_revision AFTER DELETE ON event_entries
   FOR EACH ROW EXECUTE FUNCTION raise_revision_for_deleted_entry();
 
 CREATE FUNCTION raise_revision_for_renamed_user() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  membership record;
 BEGIN
-  UPDATE events SET revision = revision + 1
-  WHERE id IN (
-    SELECT id FROM events WHERE id IN (SELECT event_id FROM event_members WHERE user_id = NEW.id)
-    ORDER BY id FOR NO KEY UPDATE
-  );
+  -- Every transaction locks events in ID order, so that no two deadlock.
+  FOR membership IN SELECT event_id FROM event_members WHERE user_id = NEW.id ORDER BY event_id LOOP
+    UPDATE events SET revision = revision + 1 WHERE id = membership.event_id;
+  END LOOP;
   RETURN NULL;
 END $$;
 

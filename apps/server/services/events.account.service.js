@@ -22,20 +22,30 @@ async function anonymizeResults(transaction, userId) {
   }
 }
 
-/**
- * Prepares the deletion of an account: ends its memberships, anonymizes its rows in closed results
- * and turns its messages into tombstones. Returns the IDs of the events that it was a member of.
- * Pass each to `realtime.publishEventChange` after the commit.
- */
-export async function removeUserFromEvents(transaction, userId) {
+/** Locks the events with a membership or entry of `userId`, in ID order, and returns their IDs. */
+export async function lockUserEvents(transaction, userId) {
   const events = await transaction.queryRows(
     `SELECT id FROM events
-     WHERE id IN (SELECT event_id FROM event_members WHERE user_id = $1)
+     WHERE id IN (
+       SELECT event_id FROM event_members WHERE user_id = $1
+       UNION ALL
+       SELECT event_id FROM event_entries WHERE user_id = $1
+     )
      ORDER BY id FOR NO KEY UPDATE`,
     [userId],
   );
-  for (const event of events) {
-    await deleteMembership(transaction, userId, event.id);
+  return events.map((event) => event.id);
+}
+
+/**
+ * Prepares the deletion of an account: ends its memberships, anonymizes its rows in closed results
+ * and turns its messages into tombstones. Returns the IDs of the events that this changes.
+ * Pass each to `realtime.publishEventChange` after the commit.
+ */
+export async function removeUserFromEvents(transaction, userId) {
+  const eventIds = await lockUserEvents(transaction, userId);
+  for (const eventId of eventIds) {
+    await deleteMembership(transaction, userId, eventId);
   }
 
   await anonymizeResults(transaction, userId);
@@ -43,7 +53,7 @@ export async function removeUserFromEvents(transaction, userId) {
     'UPDATE chat_messages SET user_id = NULL, text = NULL WHERE user_id = $1',
     [userId],
   );
-  return events.map((event) => event.id);
+  return eventIds;
 }
 
 /** Returns the user's `{ memberships, messages, blocks }` for the export of their data. */

@@ -20,57 +20,64 @@ function waitForBlockedQuery() {
 }
 
 /**
- * Sends `route` while a transaction holds the lock that an account deletion takes on `userId`, and
- * continues that transaction with `callback` once the request waits for it.
+ * Calls `takeLock` in a transaction, sends the request of `routeName`, and calls
+ * `continueTransaction` once that request waits for the lock. Resolves to the response.
  */
-async function sendDuringDeletion(route, userId, callback) {
+async function sendDuringTransaction(routeName, takeLock, continueTransaction) {
   let responsePromise;
   await server.database.runTransaction(async (transaction) => {
-    await lockUser(transaction, userId);
+    await takeLock(transaction);
+    // This callback runs again if PostgreSQL rolls it back after a deadlock.
     if (!responsePromise) {
-      responsePromise = sendRequest(server, route);
+      responsePromise = sendRequest(server, getRoute(routeName));
       await waitForBlockedQuery();
     }
-    await callback(transaction);
+    await continueTransaction(transaction);
   });
   return responsePromise;
 }
 
-describe('during an account deletion', () => {
-  test('closing an event of that player survives the deadlock', async () => {
-    const response = await sendDuringDeletion(
-      getRoute('PATCH /events/:id'),
-      'player',
-      (transaction) => lockEvent(transaction, EVENT_ID),
-    );
+const lockOwner = (transaction) => lockUser(transaction, 'owner');
+const lockOwnerEvent = (transaction) => lockEvent(transaction, EVENT_ID);
 
-    expect(response.status).toBe(200);
-  });
+test('both transactions of a deadlock succeed', async () => {
+  const response = await sendDuringTransaction('PATCH /events/:id', lockOwner, lockOwnerEvent);
 
-  test("a write of that user's other phone is refused", async () => {
-    const response = await sendDuringDeletion(getRoute('POST /courses'), 'owner', (transaction) =>
-      transaction.queryRows(`DELETE FROM users WHERE id = 'owner'`),
-    );
-
-    expect(response).toMatchObject({ status: 409, code: 'REFERENCE_DELETED' });
-  });
+  expect(response.status).toBe(200);
 });
 
-test('a name change locks its events in ID order, as an account deletion does', async () => {
-  const { database } = server;
-  await Promise.all(createRange(1, 8).map(() => sendRequest(server, getRoute('POST /events'))));
-  const events = await database.queryRows('SELECT id FROM events ORDER BY id');
-  let responsePromise;
+test('a write that races the deletion of its user is refused', async () => {
+  const response = await sendDuringTransaction('POST /courses', lockOwner, (transaction) =>
+    transaction.queryRows(`DELETE FROM users WHERE id = 'owner'`),
+  );
 
-  const lockableEvents = await database.runTransaction(async (transaction) => {
-    await lockEvent(transaction, events[0].id);
-    responsePromise = sendRequest(server, getRoute('PATCH /me'));
-    await waitForBlockedQuery();
-    return transaction.queryRows('SELECT id FROM events ORDER BY id FOR UPDATE SKIP LOCKED');
+  expect(response).toMatchObject({ status: 409, code: 'REFERENCE_DELETED' });
+});
+
+describe('while it waits for the lock of an event', () => {
+  test('an account deletion lets the holder refer to the user', async () => {
+    await sendDuringTransaction('DELETE /me', lockOwnerEvent, async (transaction) => {
+      const lockableUser = await transaction.queryRow(
+        `SELECT id FROM users WHERE id = 'owner' FOR KEY SHARE SKIP LOCKED`,
+      );
+
+      expect(lockableUser).toEqual({ id: 'owner' });
+    });
   });
-  await responsePromise;
 
-  expect(lockableEvents).toEqual(events);
+  test('a name change holds no lock of an event with a later ID', async () => {
+    await Promise.all(createRange(1, 8).map(() => sendRequest(server, getRoute('POST /events'))));
+    const events = await server.database.queryRows('SELECT id FROM events ORDER BY id');
+    const lockFirstEvent = (transaction) => lockEvent(transaction, events[0].id);
+
+    await sendDuringTransaction('PATCH /me', lockFirstEvent, async (transaction) => {
+      const lockableEvents = await transaction.queryRows(
+        'SELECT id FROM events ORDER BY id FOR UPDATE SKIP LOCKED',
+      );
+
+      expect(lockableEvents).toEqual(events);
+    });
+  });
 });
 
 test('every write of one user at the same time causes no server error', async () => {
