@@ -22,7 +22,7 @@ export function createFakeApi() {
   const fakeApi = {
     requests: [],
     isReachable: true,
-    transport: (deliverRequest) => deliverRequest(),
+    transport: (sendRequest) => sendRequest(),
     addRoute: (route, handler) => routes.unshift({ route, handler }),
     listRequests: (route) => fakeApi.requests.filter((request) => matchRoute(route, request.line)),
   };

@@ -1,4 +1,3 @@
-/* eslint-disable global-require -- jest.mock factories load their modules lazily */
 import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
