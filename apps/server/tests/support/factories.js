@@ -50,15 +50,13 @@ export function createCatalogCourse(server, { name, town = null, lat = null, lng
 }
 
 export function putRound(user, roundId, fields) {
-  return user.api
-    .put(`/rounds/${roundId}`)
-    .send({
-      teeSet: DEFAULT_TEE_SET.name,
-      startHole: 1,
-      holeCount: 18,
-      startedAt: STARTED_AT,
-      ...fields,
-    });
+  return user.api.put(`/rounds/${roundId}`).send({
+    teeSet: DEFAULT_TEE_SET.name,
+    startHole: 1,
+    holeCount: 18,
+    startedAt: STARTED_AT,
+    ...fields,
+  });
 }
 
 /** Starts a round as `user`, on a new course unless `fields` has `courseId`. */
