@@ -6,6 +6,9 @@ import { assertEventOpen, getMembership, lockMembership } from './events.read.se
 
 const PAGE_SIZE = 100;
 
+// The long window lets a phone deliver its whole offline backlog in one burst.
+const MESSAGES_BY_USER = { name: 'chat-messages-by-user', attemptCount: 200, windowSeconds: 600 };
+
 export const MESSAGE_COLUMNS = `
   chat_messages.id, chat_messages.event_id AS "eventId", sequence_number AS "sequenceNumber",
   user_id AS "userId", (SELECT display_name FROM users WHERE users.id = user_id) AS "displayName",
@@ -25,11 +28,13 @@ async function findSentMessage(transaction, userId, eventId, messageId) {
 
 /** Stores and broadcasts a message, and returns it. A retry returns it again, also after closing. */
 export async function sendMessage(
-  { database, realtime },
+  { database, rateLimiter, realtime },
   userId,
   eventId,
   { id = nanoid(), text },
 ) {
+  await rateLimiter.consumeAttempt(MESSAGES_BY_USER, userId);
+
   const { message, audience } = await database.runTransaction(async (transaction) => {
     // The event's lock makes sequence numbers follow commit order.
     const membership = await lockMembership(transaction, userId, eventId);

@@ -89,6 +89,26 @@ describe('POST /events/:id/messages', () => {
   });
 });
 
+describe('the limit of 200 messages in 10 minutes', () => {
+  async function createFloodedChat() {
+    const { organizer, event, author } = await createChat();
+    await Promise.all(createRange(2, 200).map(() => createMessage(author, event)));
+    return { organizer, event, author };
+  }
+
+  test('refuses the next message with a status that the outbox retries', async () => {
+    const { event, author } = await createFloodedChat();
+
+    expect((await postMessage(author, event, { text: 'One more' })).status).toBe(429);
+  });
+
+  test('leaves other members free to write', async () => {
+    const { event, organizer } = await createFloodedChat();
+
+    expect((await postMessage(organizer, event, { text: 'Enough' })).status).toBe(201);
+  });
+});
+
 describe('GET /events/:id/messages', () => {
   test('continues from the cursor after 100 messages', async () => {
     const { organizer, event, message } = await createChat();
