@@ -31,6 +31,7 @@ CREATE TABLE social_identities (
   subject text NOT NULL,
   user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
   email text,
+  apple_authorization jsonb,
   linked_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (provider, subject),
   CONSTRAINT social_identities_user_provider_unique UNIQUE (user_id, provider),
@@ -39,6 +40,7 @@ CREATE TABLE social_identities (
 
 COMMENT ON COLUMN social_identities.subject IS 'The sub claim of the provider''s ID tokens';
 COMMENT ON COLUMN social_identities.email IS 'Shown to the user; it never selects an account';
+COMMENT ON COLUMN social_identities.apple_authorization IS '{ clientId, refreshToken }, kept only to revoke it. The token is unusable without APPLE_PRIVATE_KEY';
 
 CREATE TABLE password_resets (
   user_id text PRIMARY KEY REFERENCES users ON DELETE CASCADE,

@@ -27,7 +27,7 @@ function throwKeySetError(error) {
 export function createIdentityProvider({ issuers, clientIds, keySet, algorithm, requiresNonce }) {
   const getKey = (header) => keySet(header).catch(throwKeySetError);
 
-  /** Returns `{ subject, email, displayName }`. `email` is null unless the provider verified it. */
+  /** Returns `{ subject, clientId, email, displayName }`. An unverified `email` is null. */
   async function verifyIdToken({ idToken, nonce, maxAgeSeconds }) {
     const { payload } = await jwtVerify(idToken, getKey, {
       algorithms: [algorithm],
@@ -52,6 +52,7 @@ export function createIdentityProvider({ issuers, clientIds, keySet, algorithm, 
     const email = String(payload.email_verified) === 'true' ? payload.email : null;
     return {
       subject: payload.sub,
+      clientId: payload.aud,
       email: emailSchema.safeParse(email).data ?? null,
       displayName: suggestedNameSchema.parse(payload.name),
     };

@@ -9,7 +9,7 @@ export const WRONG_PASSWORDS_BY_USER = {
   windowSeconds: 900,
 };
 
-/** Returns the `{ provider, subject, email, displayName }` that the ID token in `proof` asserts. */
+/** Returns the `{ provider, subject, clientId, email, displayName }` of the ID token in `proof`. */
 export async function verifyIdentity({ identityProviders }, proof, maxAgeSeconds) {
   const { provider, idToken, nonce } = proof;
   if (!identityProviders[provider]) {

@@ -1,6 +1,11 @@
 import { ConflictError } from '../lib/errors.js';
 import { createUser, REGISTRATIONS_BY_IP, signInUser } from './auth.service.js';
 import { findIdentityOwnerId, reauthenticateUser, verifyIdentity } from './credentials.service.js';
+import {
+  findAppleAuthorization,
+  revokeAppleAuthorization,
+  storeAppleAuthorization,
+} from './identities.apple.service.js';
 import { lockRecordId } from './tombstones.service.js';
 import { lockUser } from './users.service.js';
 
@@ -51,12 +56,14 @@ export async function signInWithIdentity(dependencies, { displayName, ...proof }
     await rateLimiter.consumeAttempt(REGISTRATIONS_BY_IP, ipAddress);
   }
 
-  return database.runTransaction(async (transaction) => {
+  const credentials = await database.runTransaction(async (transaction) => {
     const userId =
       (await lockIdentity(transaction, identity)) ??
       (await createSocialUser(transaction, identity, displayName));
     return signInUser(transaction, userId);
   });
+  await storeAppleAuthorization(dependencies, identity, proof.authorizationCode);
+  return credentials;
 }
 
 export function listIdentities({ database }, userId) {
@@ -72,7 +79,7 @@ export async function linkIdentity(dependencies, userId, { reauthentication, ...
   await reauthenticateUser(dependencies, userId, reauthentication);
   const identity = await verifyIdentity(dependencies, proof);
 
-  return dependencies.database.runTransaction(async (transaction) => {
+  const linkedIdentity = await dependencies.database.runTransaction(async (transaction) => {
     const ownerId = await lockIdentity(transaction, identity);
     await lockUser(transaction, userId);
     if (ownerId === null) {
@@ -87,10 +94,15 @@ export async function linkIdentity(dependencies, userId, { reauthentication, ...
     const identities = await listIdentities({ database: transaction }, userId);
     return identities.find(({ provider }) => provider === identity.provider);
   });
+  await storeAppleAuthorization(dependencies, identity, proof.authorizationCode);
+  return linkedIdentity;
 }
 
-export function unlinkIdentity({ database }, userId, provider) {
-  return database.runTransaction(async (transaction) => {
+export async function unlinkIdentity(dependencies, userId, provider) {
+  const appleAuthorization =
+    provider === 'apple' ? await findAppleAuthorization(dependencies.database, userId) : null;
+
+  await dependencies.database.runTransaction(async (transaction) => {
     const { hasPassword } = await lockUser(transaction, userId);
     const identities = await listIdentities({ database: transaction }, userId);
     if (!hasPassword && identities.every((identity) => identity.provider === provider)) {
@@ -105,4 +117,5 @@ export function unlinkIdentity({ database }, userId, provider) {
       [userId, provider],
     );
   });
+  await revokeAppleAuthorization(dependencies, appleAuthorization);
 }

@@ -1,6 +1,7 @@
 import { enqueueMediaDeletion, getUserMediaPath } from '../lib/mediaStore.js';
 import { reauthenticateUser } from './credentials.service.js';
 import { lockUserEvents, removeUserFromEvents } from './events.account.service.js';
+import { findAppleAuthorization, revokeAppleAuthorization } from './identities.apple.service.js';
 import { lockUser } from './users.service.js';
 
 /** Deletes the courses that deleted users added and that nobody uses any longer. */
@@ -28,6 +29,7 @@ async function lockAccount(transaction, userId) {
 export async function deleteUser(dependencies, userId, proof) {
   const { database, jobQueue, realtime } = dependencies;
   await reauthenticateUser(dependencies, userId, proof);
+  const appleAuthorization = await findAppleAuthorization(database, userId);
 
   const deletion = await database.runTransaction(async (transaction) => {
     const user = await lockAccount(transaction, userId);
@@ -41,5 +43,6 @@ export async function deleteUser(dependencies, userId, proof) {
 
   realtime.disconnectUser(userId);
   deletion.eventIds.forEach((eventId) => realtime.publishEventChange(eventId));
+  await revokeAppleAuthorization(dependencies, appleAuthorization);
   return deletion.user;
 }

@@ -39,6 +39,7 @@ const identityProofSchema = z.object({
   provider: socialProviderSchema,
   idToken: z.string().min(1).max(8192),
   nonce: z.string().min(1).max(256).optional(),
+  authorizationCode: z.string().max(1024).nullish(),
 });
 
 /** A name that comes from a provider was not typed in, so an unusable one is dropped. */
