@@ -1,7 +1,13 @@
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { assertNoProblems, runReactNativeCli } from '../checkRunner.js';
-import { ANDROID_DIRECTORY, listFiles, MOBILE_DIRECTORY, REPOSITORY_ROOT } from '../paths.js';
+import {
+  ANDROID_DIRECTORY,
+  IOS_DIRECTORY,
+  listFiles,
+  MOBILE_DIRECTORY,
+  REPOSITORY_ROOT,
+} from '../paths.js';
 
 /** Checks that React Native links every dependency of the app that has a podspec. */
 export async function checkAutolinking() {
@@ -24,22 +30,38 @@ export async function checkAutolinking() {
   return `${nativeNames.length} libraries on iOS, ${androidCount} on Android`;
 }
 
-/** Runs Codegen for every library, and checks that WearLinkModule implements its generated class. */
+function readFirstFile(directory, pattern) {
+  const [relativePath] = globSync(pattern, { cwd: directory });
+  return readFileSync(path.join(directory, relativePath), 'utf8');
+}
+
+function listMissingKotlinMethods(codegenDirectory) {
+  const spec = readFirstFile(codegenDirectory, '**/NativeWearLinkSpec.java');
+  const source = readFirstFile(ANDROID_DIRECTORY, 'app/src/**/WearLinkModule.kt');
+  return [...spec.matchAll(/abstract \w+ (\w+)\(/g)]
+    .filter(([, name]) => !source.includes(`override fun ${name}(`))
+    .map(([, name]) => `WearLinkModule.kt does not override ${name}`);
+}
+
+function listMissingObjectiveCMethods(codegenDirectory) {
+  const header = readFirstFile(codegenDirectory, '**/PipitSpecs/PipitSpecs.h');
+  const [protocol] = /@protocol NativeAssetExporterSpec.*?@end/s.exec(header);
+  const source = readFirstFile(IOS_DIRECTORY, 'Pipit/AssetExporter.mm').replaceAll(/\s+/g, ' ');
+  return protocol
+    .replaceAll(/\s+/g, ' ')
+    .match(/- \([^;]+/g)
+    .filter((signature) => !source.includes(signature))
+    .map((signature) => `AssetExporter.mm does not implement ${signature}`);
+}
+
+/** Runs Codegen for every library, and checks that the app's modules implement their specs. */
 export async function checkCodegen(outputDirectory) {
   const codegenDirectory = path.join(outputDirectory, 'codegen');
   await runReactNativeCli(['codegen', '--platform=all', `--outputPath=${codegenDirectory}`]);
 
-  const [specPath] = globSync(path.join(codegenDirectory, '**/NativeWearLinkSpec.java'));
-  const [modulePath] = listFiles(ANDROID_DIRECTORY, '**/WearLinkModule.kt');
-  const moduleSource = readFileSync(modulePath, 'utf8');
-  const methodNames = [...readFileSync(specPath, 'utf8').matchAll(/abstract \w+ (\w+)\(/g)].map(
-    (match) => match[1],
-  );
-
-  assertNoProblems(
-    methodNames
-      .filter((name) => !moduleSource.includes(`override fun ${name}(`))
-      .map((name) => `${modulePath} does not override ${name}`),
-  );
-  return `WearLinkModule overrides ${methodNames.length} generated methods`;
+  assertNoProblems([
+    ...listMissingKotlinMethods(codegenDirectory),
+    ...listMissingObjectiveCMethods(codegenDirectory),
+  ]);
+  return 'WearLinkModule and AssetExporter implement their generated methods';
 }

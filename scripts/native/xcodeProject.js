@@ -44,7 +44,7 @@ function listTargetProblems(objects, target, pathsById) {
     readFileSync(path.join(IOS_DIRECTORY, settingsList[0].INFOPLIST_FILE), 'utf8'),
   );
   const requiredPaths = [
-    ...listFiles(path.join(IOS_DIRECTORY, target.name), '**/*.{swift,xcassets,xcprivacy}'),
+    ...listFiles(path.join(IOS_DIRECTORY, target.name), '**/*.{swift,mm,xcassets,xcprivacy}'),
     ...fontNames.filter((name) => name !== POD_FONT),
   ];
 

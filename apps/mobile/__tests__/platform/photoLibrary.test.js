@@ -1,23 +1,21 @@
-import {
-  copyAssetsFileIOS,
-  copyAssetsVideoIOS,
-  copyFile,
-  downloadFile,
-} from '@dr.pogodin/react-native-fs';
+import { copyFile, downloadFile } from '@dr.pogodin/react-native-fs';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Image, Platform } from 'react-native';
 import { checkMultiple, openPhotoPicker, request, requestMultiple } from 'react-native-permissions';
 import { photoLibrary } from '../../src/platform/photoLibrary.js';
+import AssetExporter from '../../src/platform/specs/NativeAssetExporter.js';
 
 jest.mock('nanoid', () => ({ nanoid: () => 'id' }));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { getPhotos: jest.fn(), saveAsset: jest.fn() },
 }));
+jest.mock('../../src/platform/specs/NativeAssetExporter.js', () => ({
+  exportPhoto: jest.fn(),
+  exportVideo: jest.fn(),
+}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
-  copyAssetsFileIOS: jest.fn(async (uri, filePath) => filePath),
-  copyAssetsVideoIOS: jest.fn(async (uri, filePath) => filePath),
   copyFile: jest.fn(),
   downloadFile: jest.fn(() => ({ promise: Promise.resolve({ statusCode: 200 }) })),
   exists: async () => true,
@@ -124,9 +122,9 @@ describe('listAssets', () => {
 
 describe('files', () => {
   test('converts a ph:// photo to a JPEG of bounded size', async () => {
-    await photoLibrary.loadPhoto({ uri: 'ph://a' });
+    await photoLibrary.loadPhoto({ id: 'a', uri: 'ph://a' });
 
-    expect(copyAssetsFileIOS).toHaveBeenCalledWith('ph://a', JPEG_PATH, 3200, 3200, 1, 0.92);
+    expect(AssetExporter.exportPhoto).toHaveBeenCalledWith('a', JPEG_PATH, 3200);
   });
 
   test('measures a content:// photo without copying it', async () => {
@@ -138,14 +136,26 @@ describe('files', () => {
   });
 
   test.each([
-    ['ios', 'ph://a', copyAssetsVideoIOS],
+    ['ios', 'a', AssetExporter.exportVideo],
     ['android', 'content://a', copyFile],
-  ])('on %s, copies the video %s to the file that it returns', async (platform, uri, copyVideo) => {
-    setPlatform(platform, 34);
+  ])(
+    'on %s, copies the video %s to the file that it returns',
+    async (platform, source, copyVideo) => {
+      setPlatform(platform, 34);
 
-    const video = await photoLibrary.loadVideo({ uri });
+      const video = await photoLibrary.loadVideo({ id: 'a', uri: 'content://a' });
 
-    expect(copyVideo).toHaveBeenCalledWith(uri, new URL(video.uri).pathname);
+      expect(copyVideo).toHaveBeenCalledWith(source, new URL(video.uri).pathname);
+    },
+  );
+
+  test.each([
+    ['loadPhoto', AssetExporter.exportPhoto],
+    ['loadVideo', AssetExporter.exportVideo],
+  ])('%s rejects when the download from iCloud fails', async (methodName, exportAsset) => {
+    exportAsset.mockRejectedValueOnce(new Error('Cannot export asset a'));
+
+    await expect(photoLibrary[methodName]({ id: 'a' })).rejects.toThrow('Cannot export asset a');
   });
 
   test('exports a stored image to the cache directory', async () => {

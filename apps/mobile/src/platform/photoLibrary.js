@@ -1,4 +1,4 @@
-import { copyAssetsFileIOS, copyAssetsVideoIOS, copyFile } from '@dr.pogodin/react-native-fs';
+import { copyFile } from '@dr.pogodin/react-native-fs';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Platform } from 'react-native';
 import {
@@ -10,11 +10,11 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 import { describePhoto, exportImage } from './mediaFiles.js';
+import AssetExporter from './specs/NativeAssetExporter.js';
 import { createTemporaryPath } from './temporaryFiles.js';
 
 const PAGE_SIZE = 60;
 const MAX_PHOTO_SIDE_PIXELS = 3200;
-const JPEG_QUALITY = 0.92;
 const API_LEVELS = { android10: 29, android13: 33, android14: 34 };
 const LIST_OPTIONS = {
   photo: { assetType: 'Photos', include: [] },
@@ -92,24 +92,19 @@ export const photoLibrary = {
       return describePhoto(asset.uri);
     }
 
-    const filePath = await copyAssetsFileIOS(
-      asset.uri,
-      await createTemporaryPath('jpg'),
-      MAX_PHOTO_SIDE_PIXELS,
-      MAX_PHOTO_SIDE_PIXELS,
-      1,
-      JPEG_QUALITY,
-    );
+    const filePath = await createTemporaryPath('jpg');
+    await AssetExporter.exportPhoto(asset.id, filePath, MAX_PHOTO_SIDE_PIXELS);
     return describePhoto(`file://${filePath}`);
   },
 
   /**
-   * Copies the video `asset` to a temporary file, and resolves to `{ uri, mimeType }`. On iOS it is
-   * the original recording, so a slow-motion clip keeps its real timing.
+   * Copies the video `asset` to a temporary file, and resolves to `{ uri, mimeType }`. iOS downloads
+   * it from iCloud, and a slow-motion clip keeps its real timing.
    */
   async loadVideo(asset) {
     if (Platform.OS === 'ios') {
-      const filePath = await copyAssetsVideoIOS(asset.uri, await createTemporaryPath('mov'));
+      const filePath = await createTemporaryPath('mov');
+      await AssetExporter.exportVideo(asset.id, filePath);
       return { uri: `file://${filePath}`, mimeType: 'video/quicktime' };
     }
 
