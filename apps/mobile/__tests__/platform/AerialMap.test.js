@@ -2,11 +2,18 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AerialMap } from '../../src/platform/AerialMap.js';
 import { appConfig } from '../../src/platform/appConfig.js';
 
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  PROVIDER_GOOGLE: 'google',
-}));
+const mockSetCamera = jest.fn();
+
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ setCamera: mockSetCamera }));
+    return createElement('MapView', props);
+  }
+
+  return { __esModule: true, default: MapView, PROVIDER_GOOGLE: 'google' };
+});
 
 const CAMERA = { center: { lat: 60, lng: -1 }, headingDeg: 40, metersPerPoint: 0.597 };
 
@@ -37,6 +44,14 @@ test('converts meters per point at the latitude to a zoom level', async () => {
     pitch: 0,
     zoom: expect.closeTo(17, 2),
   });
+});
+
+test('sends a changed camera as a command', async () => {
+  await renderMap();
+
+  await screen.rerender(<AerialMap camera={{ ...CAMERA, headingDeg: 75 }} onLoaded={jest.fn()} />);
+
+  expect(mockSetCamera).toHaveBeenLastCalledWith(expect.objectContaining({ heading: 75 }));
 });
 
 test('reports that the image has loaded', async () => {

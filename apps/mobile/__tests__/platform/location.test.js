@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import {
   checkLocationAccuracy,
   checkMultiple,
@@ -118,5 +118,43 @@ describe('watchPosition', () => {
 
     expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
     expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('watchPosition on Android', () => {
+  function emitWindowFocus() {
+    const [, handleFocus] = AppState.addEventListener.mock.calls.find(([type]) => type === 'focus');
+    handleFocus();
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  test('starts a failed watch again when Quick Settings closes', () => {
+    location.watchPosition(jest.fn(), jest.fn());
+    const [, handleError] = Geolocation.watchPosition.mock.lastCall;
+    handleError({ code: 2, message: 'Location not available' });
+
+    emitWindowFocus();
+
+    expect(Geolocation.clearWatch).toHaveBeenCalledTimes(1);
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not interrupt a working watch', () => {
+    location.watchPosition(jest.fn(), jest.fn());
+
+    emitWindowFocus();
+
+    expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+  });
+
+  test('removes its focus listener when it is stopped', () => {
+    const stopWatching = location.watchPosition(jest.fn(), jest.fn());
+
+    stopWatching();
+
+    expect(AppState.addEventListener.mock.results[0].value.remove).toHaveBeenCalledTimes(1);
   });
 });

@@ -24,6 +24,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 
 const IMAGES = 'android.permission.READ_MEDIA_IMAGES';
+const VIDEOS = 'android.permission.READ_MEDIA_VIDEO';
 const SELECTION = 'android.permission.READ_MEDIA_VISUAL_USER_SELECTED';
 const IOS_LIBRARY = 'ios.permission.PHOTO_LIBRARY';
 const JPEG_PATH = '/cache/media/pipit-id.jpg';
@@ -43,9 +44,9 @@ describe('permissions', () => {
   test.each([
     ['ios', '18.0', 'video', [IOS_LIBRARY]],
     ['android', 32, 'photo', ['android.permission.READ_EXTERNAL_STORAGE']],
-    ['android', 33, 'video', ['android.permission.READ_MEDIA_VIDEO']],
-    ['android', 34, 'photo', [IMAGES, SELECTION]],
-  ])('on %s %s, reading a %s needs %j', async (platform, version, mediaType, expected) => {
+    ['android', 33, 'video', [IMAGES, VIDEOS]],
+    ['android', 34, 'photo', [IMAGES, VIDEOS, SELECTION]],
+  ])('on %s %s, reading a %s requests %j', async (platform, version, mediaType, expected) => {
     setPlatform(platform, version);
 
     await photoLibrary.requestPermission(mediaType);

@@ -1,5 +1,6 @@
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@pipit/domain/geometry';
 import PropTypes from 'prop-types';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { appConfig } from './appConfig.js';
@@ -12,8 +13,24 @@ function calculateZoom({ center, metersPerPoint }) {
   return Math.log2(parallelLengthM / (WORLD_WIDTH * metersPerPoint));
 }
 
+function convertCamera(camera) {
+  return {
+    center: { latitude: camera.center.lat, longitude: camera.center.lng },
+    heading: camera.headingDeg,
+    pitch: 0,
+    zoom: calculateZoom(camera),
+  };
+}
+
 /** Google's aerial image for `camera`. It takes no gestures, so the overlay always lines up. */
 export function AerialMap({ camera, onLoaded }) {
+  const mapRef = useRef(null);
+
+  // iOS ignores a new `camera` prop until the map is idle after the last one. The command always applies.
+  useEffect(() => {
+    mapRef.current?.setCamera(convertCamera(camera));
+  }, [camera]);
+
   // Google's SDK crashes without a key. `onLoaded` is then never called, so the drawn hole stays.
   if (!appConfig.hasMapsKey) {
     return null;
@@ -21,15 +38,11 @@ export function AerialMap({ camera, onLoaded }) {
 
   return (
     <MapView
+      ref={mapRef}
       style={StyleSheet.absoluteFill}
       provider={PROVIDER_GOOGLE}
       mapType="satellite"
-      camera={{
-        center: { latitude: camera.center.lat, longitude: camera.center.lng },
-        heading: camera.headingDeg,
-        pitch: 0,
-        zoom: calculateZoom(camera),
-      }}
+      camera={convertCamera(camera)}
       pitchEnabled={false}
       rotateEnabled={false}
       scrollEnabled={false}

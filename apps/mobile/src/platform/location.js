@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import {
   checkLocationAccuracy,
   checkMultiple,
@@ -45,22 +45,8 @@ async function resolvePermission(getStatuses) {
   return statuses[ACCESS_COARSE_LOCATION] === RESULTS.GRANTED ? 'approximate' : 'denied';
 }
 
-/** Calls `onPosition({ lat, lng, accuracyM, timestampMs })` until the returned function is called. */
-function watchPosition(onPosition, onError) {
-  let watchId;
-  let restartTimer;
-
+function startUpdates(onPosition, onError) {
   function handleUpdate({ coords, timestamp }) {
-    // iOS may pause updates for a phone that lies still. The library neither disables the pause nor
-    // resumes after it, so a silent watch is started again.
-    if (Platform.OS === 'ios') {
-      clearTimeout(restartTimer);
-      restartTimer = setTimeout(() => {
-        Geolocation.clearWatch(watchId);
-        watchId = Geolocation.watchPosition(handleUpdate, onError, WATCH_OPTIONS);
-      }, RESTART_TIMEOUT_MS);
-    }
-
     // Core Location marks invalid coordinates with a negative accuracy.
     if (coords.accuracy >= 0) {
       onPosition({
@@ -72,10 +58,54 @@ function watchPosition(onPosition, onError) {
     }
   }
 
-  watchId = Geolocation.watchPosition(handleUpdate, onError, WATCH_OPTIONS);
+  const watchId = Geolocation.watchPosition(handleUpdate, onError, WATCH_OPTIONS);
+  return () => Geolocation.clearWatch(watchId);
+}
+
+/** iOS may pause updates for a phone that lies still, and the library does not resume them. */
+function watchIosPosition(onPosition, onError) {
+  let restartTimer;
+  let stopUpdates;
+
+  function handlePosition(position) {
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(() => {
+      stopUpdates();
+      stopUpdates = startUpdates(handlePosition, onError);
+    }, RESTART_TIMEOUT_MS);
+    onPosition(position);
+  }
+
+  stopUpdates = startUpdates(handlePosition, onError);
   return () => {
     clearTimeout(restartTimer);
-    Geolocation.clearWatch(watchId);
+    stopUpdates();
+  };
+}
+
+/**
+ * The library requests no updates if location is switched off when it starts. Switching it on in
+ * Quick Settings keeps the app in the foreground, so a failed watch restarts on window focus.
+ */
+function watchAndroidPosition(onPosition, onError) {
+  let hasFailed = false;
+
+  function handleError(error) {
+    hasFailed = true;
+    onError(error);
+  }
+
+  let stopUpdates = startUpdates(onPosition, handleError);
+  const subscription = AppState.addEventListener('focus', () => {
+    if (hasFailed) {
+      hasFailed = false;
+      stopUpdates();
+      stopUpdates = startUpdates(onPosition, handleError);
+    }
+  });
+  return () => {
+    subscription.remove();
+    stopUpdates();
   };
 }
 
@@ -85,5 +115,9 @@ export const location = {
 
   requestPermission: () => resolvePermission(requestMultiple),
 
-  watchPosition,
+  /** Calls `onPosition({ lat, lng, accuracyM, timestampMs })` until the returned function is called. */
+  watchPosition: (onPosition, onError) =>
+    Platform.OS === 'ios'
+      ? watchIosPosition(onPosition, onError)
+      : watchAndroidPosition(onPosition, onError),
 };

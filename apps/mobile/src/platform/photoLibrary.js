@@ -21,26 +21,29 @@ const LIST_OPTIONS = {
   video: { assetType: 'Videos', include: ['fileSize', 'playableDuration'] },
 };
 
-/** Returns the permission for the whole library, then Android 14's for a selection of it. */
-function listReadPermissions(mediaType) {
+/** Returns the permissions for all photos, all videos, and Android 14's `selection` of them. */
+function getReadPermissions() {
   const { ANDROID, IOS } = PERMISSIONS;
   if (Platform.OS === 'ios') {
-    return [IOS.PHOTO_LIBRARY];
+    return { photo: IOS.PHOTO_LIBRARY, video: IOS.PHOTO_LIBRARY };
   }
   if (Platform.Version < API_LEVELS.android13) {
-    return [ANDROID.READ_EXTERNAL_STORAGE];
+    return { photo: ANDROID.READ_EXTERNAL_STORAGE, video: ANDROID.READ_EXTERNAL_STORAGE };
   }
 
-  const permission = mediaType === 'photo' ? ANDROID.READ_MEDIA_IMAGES : ANDROID.READ_MEDIA_VIDEO;
+  const permissions = { photo: ANDROID.READ_MEDIA_IMAGES, video: ANDROID.READ_MEDIA_VIDEO };
   return Platform.Version < API_LEVELS.android14
-    ? [permission]
-    : [permission, ANDROID.READ_MEDIA_VISUAL_USER_SELECTED];
+    ? permissions
+    : { ...permissions, selection: ANDROID.READ_MEDIA_VISUAL_USER_SELECTED };
 }
 
 async function resolvePermission(getStatuses, mediaType) {
-  const permissions = listReadPermissions(mediaType);
-  const statuses = await getStatuses(permissions);
-  const [libraryStatus, selectionStatus] = permissions.map((permission) => statuses[permission]);
+  const permissions = getReadPermissions();
+  // On Android 14, "Allow all" for one type also grants `selection`. The other type would then look
+  // limited, so both are requested together.
+  const statuses = await getStatuses([...new Set(Object.values(permissions))]);
+  const libraryStatus = statuses[permissions[mediaType]];
+  const selectionStatus = statuses[permissions.selection];
   if (libraryStatus === RESULTS.GRANTED) {
     return 'granted';
   }

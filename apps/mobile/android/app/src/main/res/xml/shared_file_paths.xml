@@ -1,5 +1,4 @@
 <paths>
-    <!-- react-native-share's own provider covers only the internal cache. -->
-    <files-path name="stored" path="users/" />
+    <!-- view-shot may write here. react-native-share's provider covers only the internal cache. -->
     <external-cache-path name="captures" path="." />
 </paths>
