@@ -3,6 +3,7 @@ import { startJobQueue } from './lib/jobQueue.js';
 import { createMediaStore } from './lib/mediaStore.js';
 import { assertMigrated } from './lib/migrationStatus.js';
 import { createRateLimiter } from './lib/rateLimiter.js';
+import { createScoreBatcher } from './services/scores.upsert.service.js';
 import { createSessionLoader } from './services/sessions.service.js';
 
 /** Connects to PostgreSQL and returns the dependencies that API and worker processes share. */
@@ -19,6 +20,7 @@ export async function openDependencies({ config, logger, isWorker = false }) {
     jobQueue: await startJobQueue(config, logger, { isWorker }),
     mediaStore,
     rateLimiter: createRateLimiter(database),
+    scoreBatcher: createScoreBatcher(database),
     sessionLoader: createSessionLoader(database),
   };
 }

@@ -5,51 +5,8 @@ import {
   findPlayer,
 } from '@pipit/domain/rounds';
 import { ConflictError, NotFoundError, ValidationError } from '../lib/errors.js';
-import { getRound, lockRound, OWNER_GUEST_ID, SCORE_COLUMNS } from './rounds.read.service.js';
-
-/**
- * Stores `score` in one statement if the round has `roundStatus`, the hole and the player, and no
- * later score. Returns the stored score with the round's `eventId`, or null if it stored nothing.
- */
-function upsertScore(database, { userId, roundId, guestId, holeNumber, score }, roundStatus) {
-  return database.queryRow(
-    `WITH round AS (
-       SELECT id, event_id FROM rounds
-       WHERE id = $1 AND user_id = $2 AND status = $3
-         AND holes @> jsonb_build_array(jsonb_build_object('number', $5::smallint))
-         AND ($4 = '' OR guests @> jsonb_build_array(jsonb_build_object('id', $4::text)))
-       FOR SHARE
-     ), score AS (
-       INSERT INTO hole_scores
-         (round_id, guest_id, hole_number, strokes, putts, tee_result, ob_count, is_picked_up,
-          updated_at)
-       SELECT id, $4, $5, $6, $7, $8, $9, $10, $11 FROM round
-       ON CONFLICT (round_id, guest_id, hole_number) DO UPDATE
-       SET strokes = excluded.strokes, putts = excluded.putts, tee_result = excluded.tee_result,
-           ob_count = excluded.ob_count, is_picked_up = excluded.is_picked_up,
-           updated_at = excluded.updated_at
-       WHERE hole_scores.updated_at < excluded.updated_at
-       RETURNING *
-     ), entry AS (
-       UPDATE event_entries SET revision = revision + 1
-       WHERE round_id = (SELECT round_id FROM score)
-     )
-     SELECT event_id AS "eventId", ${SCORE_COLUMNS} FROM round, score`,
-    [
-      roundId,
-      userId,
-      roundStatus,
-      guestId ?? OWNER_GUEST_ID,
-      holeNumber,
-      score.strokes,
-      score.putts,
-      score.teeResult,
-      score.obCount,
-      score.isPickedUp,
-      score.updatedAt,
-    ],
-  );
-}
+import { getRound, lockRound } from './rounds.read.service.js';
+import { upsertScores } from './scores.upsert.service.js';
 
 function assertScoreAllowed(round, { guestId, holeNumber, score }) {
   if (!round.holes.some((hole) => hole.number === holeNumber)) {
@@ -88,9 +45,9 @@ async function saveScoreWithLock(transaction, write) {
   const strokes = score.isPickedUp
     ? calculatePickedUpStrokes({ ...hole, ...score })
     : score.strokes;
-  const savedScore = await upsertScore(
+  const [savedScore] = await upsertScores(
     transaction,
-    { ...write, score: { ...score, strokes } },
+    [{ ...write, score: { ...score, strokes } }],
     round.status,
   );
   if (round.status !== 'active') {
@@ -104,11 +61,9 @@ async function saveScoreWithLock(transaction, write) {
  * Saves `write.score` unless the stored one has an equal or later `updatedAt`, and returns the
  * winner. `write` is `{ userId, roundId, guestId, holeNumber, score }`; the owner's `guestId` is null.
  */
-export async function saveScore({ database, realtime }, write) {
-  // A holed-out score on an active round, which is nearly every write, needs one statement.
-  const fastPathResult = write.score.isPickedUp
-    ? null
-    : await upsertScore(database, write, 'active');
+export async function saveScore({ database, realtime, scoreBatcher }, write) {
+  // A holed-out score on an active round, which is nearly every write, needs no transaction.
+  const fastPathResult = write.score.isPickedUp ? null : await scoreBatcher.load(write);
   const { eventId, ...score } =
     fastPathResult ??
     (await database.runTransaction((transaction) => saveScoreWithLock(transaction, write)));
