@@ -58,9 +58,10 @@ async function findScorecardHoles(database, userId, courseId) {
 }
 
 async function loadCourseCard(database, userId, courseId, accessConditionSql) {
-  const course =
+  const row =
     (await database.queryRow(
       `SELECT ${COURSE_SUMMARY_COLUMNS}, time_zone AS "timeZone", attribution, tee_sets AS "teeSets",
+              author_id IS NOT DISTINCT FROM $1 AS "isOwn",
               hole_count IS NOT NULL AND NOT is_user_added AS "hasImportedPars",
               (SELECT coalesce(json_agg(${HOLE_JSON_SQL} ORDER BY number), '[]')
                FROM course_holes WHERE course_id = courses.id) AS holes
@@ -68,7 +69,11 @@ async function loadCourseCard(database, userId, courseId, accessConditionSql) {
        WHERE id = $2 AND ${accessConditionSql}`,
       [userId, courseId],
     )) ?? throwCourseNotFound(courseId);
-  if (course.hasImportedPars && hasStrokeIndexes(course.holes)) {
+  const course = {
+    ...row,
+    hasImportedStrokeIndexes: row.hasImportedPars && hasStrokeIndexes(row.holes),
+  };
+  if (course.isOwn || course.hasImportedStrokeIndexes) {
     return course;
   }
 

@@ -1,5 +1,4 @@
 import { sumBy } from '../common/index.js';
-import { hasStrokeIndexes } from './holes.js';
 
 /** The tee set of a course whose tees have no known names. */
 export const DEFAULT_TEE_SET = { name: 'Standard', courseRating: null, slopeRating: null };
@@ -21,14 +20,14 @@ export function buildUnmappedHole({ number, par, strokeIndex }) {
 
 /**
  * Returns `course` with a player's `scorecardHoles` applied: as its holes when it has no imported
- * pars, or as its stroke indexes when any is missing. Complete imported data is never overridden.
+ * pars, or as its stroke indexes when the import lacks any.
  */
 export function applyScorecard(course, scorecardHoles) {
   if (!course.hasImportedPars) {
     const holes = scorecardHoles.map(buildUnmappedHole).sort((a, b) => a.number - b.number);
     return { ...course, holes, holeCount: holes.length, par: sumBy(holes, (hole) => hole.par) };
   }
-  if (hasStrokeIndexes(course.holes)) {
+  if (course.hasImportedStrokeIndexes) {
     return course;
   }
 
@@ -49,7 +48,9 @@ export function buildScorecardCourse({ id, name, lat, lng, holes }) {
     lat,
     lng,
     timeZone: null,
+    isOwn: true,
     hasImportedPars: false,
+    hasImportedStrokeIndexes: false,
     hasMap: false,
     hasVideo: false,
     hasCheckin: false,

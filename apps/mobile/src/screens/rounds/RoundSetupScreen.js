@@ -37,6 +37,8 @@ function RoundSetupForm({ course, eventId, onEditScorecard }) {
   const start = useRoundStart();
   const needsStrokeIndexes =
     usesHandicap(setup.scoringFormat) && !hasStrokeIndexes(setup.holes ?? course.holes);
+  const hasSuppliedStrokeIndexes =
+    course.hasImportedPars && !course.hasImportedStrokeIndexes && hasStrokeIndexes(course.holes);
   const eventOptions = [
     ...events.map(({ id, name }) => ({ value: id, label: name })),
     { value: null, label: 'No event' },
@@ -57,6 +59,13 @@ function RoundSetupForm({ course, eventId, onEditScorecard }) {
             icon="create-outline"
             title="Edit the pars"
             value={`Par ${course.par}`}
+            onPress={onEditScorecard}
+          />
+        )}
+        {hasSuppliedStrokeIndexes && !event && (
+          <ListRow
+            icon="create-outline"
+            title="Edit the stroke indexes"
             onPress={onEditScorecard}
           />
         )}

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   buildHoles,
   createCatalogCourse,
@@ -14,6 +14,7 @@ describe('POST /courses', () => {
     const course = await createCourse(await createUser(server), { holes: buildHoles(9) });
 
     expect(course).toMatchObject({
+      isOwn: true,
       hasMap: false,
       holeCount: 9,
       par: 36,
@@ -97,19 +98,72 @@ describe('PUT /courses/:id/scorecard', () => {
     expect((await member.api.get(`/courses/${course.id}`)).body.par).toBe(72);
   });
 
-  test('fills missing stroke indexes and keeps imported pars', async () => {
+  test('changes the hole count of a course that the player added', async () => {
     const user = await createUser(server);
-    const course = await createCourse(user, {
-      holes: buildHoles().map(({ number }) => ({ number, par: 3 })),
-    });
-    await server.database.queryRows('UPDATE courses SET is_user_added = false WHERE id = $1', [
-      course.id,
-    ]);
+    const course = await createCourse(user, { name: 'Shortened' });
 
-    const { body } = await user.api
+    await user.api
       .put(`/courses/${course.id}/scorecard`)
-      .send({ holes: buildHoles() });
+      .send({ holes: buildHoles(9) })
+      .expect(200);
+
+    expect((await user.api.get('/courses?q=shortened')).body.items).toMatchObject([
+      { holeCount: 9, par: 36 },
+    ]);
+  });
+});
+
+describe('PUT /courses/:id/scorecard on an imported course', () => {
+  const UNINDEXED_HOLES = buildHoles().map(({ number }) => ({ number, par: 3 }));
+  const REVERSED_HOLES = buildHoles().map((hole) => ({ ...hole, strokeIndex: 19 - hole.number }));
+  let user;
+
+  beforeEach(async () => {
+    user = await createUser(server);
+  });
+
+  async function createImportedCourse(holes) {
+    const course = await createCourse(user, { holes });
+    await server.database.queryRows(
+      'UPDATE courses SET is_user_added = false, author_id = NULL WHERE id = $1',
+      [course.id],
+    );
+    return course;
+  }
+
+  function putScorecard(course, holes) {
+    return user.api.put(`/courses/${course.id}/scorecard`).send({ holes });
+  }
+
+  test('fills missing stroke indexes and keeps the pars', async () => {
+    const course = await createImportedCourse(UNINDEXED_HOLES);
+
+    const { body } = await putScorecard(course, buildHoles());
 
     expect(body.holes[4]).toMatchObject({ par: 3, strokeIndex: 5 });
+  });
+
+  test('does not report supplied stroke indexes as imported', async () => {
+    const course = await createImportedCourse(UNINDEXED_HOLES);
+
+    const { body } = await putScorecard(course, buildHoles());
+
+    expect(body.hasImportedStrokeIndexes).toBe(false);
+  });
+
+  test('keeps a complete set of imported stroke indexes', async () => {
+    const course = await createImportedCourse(buildHoles());
+
+    const { body } = await putScorecard(course, REVERSED_HOLES);
+
+    expect(body.holes[0].strokeIndex).toBe(1);
+  });
+
+  test('refuses another hole count', async () => {
+    const course = await createImportedCourse(UNINDEXED_HOLES);
+
+    const response = await putScorecard(course, buildHoles(9));
+
+    expect(response.status).toBe(400);
   });
 });
