@@ -16,6 +16,7 @@ CREATE TABLE rounds (
   guests jsonb NOT NULL DEFAULT '[]',
   status text NOT NULL DEFAULT 'active',
   totals jsonb,
+  score_checksum bigint,
   started_at timestamptz NOT NULL,
   finished_at timestamptz,
   CONSTRAINT rounds_start_hole_valid CHECK (start_hole IN (1, 10)),
@@ -34,6 +35,7 @@ COMMENT ON COLUMN rounds.holes IS '[{ number, par, strokeIndex }] in playing ord
 COMMENT ON COLUMN rounds.tee_rating IS '{ courseRating, slopeRating } of the holes played, copied at the start';
 COMMENT ON COLUMN rounds.guests IS '[{ id, displayName, handicap }] of the players whom the owner scores for';
 COMMENT ON COLUMN rounds.totals IS 'Totals of the owner''s card, stored when the round ends so that lists and stats read no scores';
+COMMENT ON COLUMN rounds.score_checksum IS 'Stored with totals; a phone compares it with its own copy of the round';
 
 CREATE TABLE hole_scores (
   round_id text NOT NULL REFERENCES rounds ON DELETE CASCADE,

@@ -73,7 +73,8 @@ export async function listRounds({ database }, userId, cursor = ['infinity', '']
             (totals ->> 'playedHoleCount')::int AS "playedHoleCount",
             (totals ->> 'strokes')::int AS strokes,
             (totals ->> 'toPar')::int AS "toPar",
-            (totals ->> 'putts')::int AS putts
+            (totals ->> 'putts')::int AS putts,
+            score_checksum AS "scoreChecksum"
      FROM rounds
      WHERE user_id = $1 AND (started_at, id) < ($2, $3)
      ORDER BY started_at DESC, id DESC

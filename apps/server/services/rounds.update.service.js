@@ -1,4 +1,9 @@
-import { buildCard, listUnscoredHoleNumbers, resolveRoundStatus } from '@pipit/domain/rounds';
+import {
+  buildCard,
+  calculateScoreChecksum,
+  listUnscoredHoleNumbers,
+  resolveRoundStatus,
+} from '@pipit/domain/rounds';
 import { ConflictError } from '../lib/errors.js';
 import { enqueueMediaDeletion, getUserMediaPath } from '../lib/mediaStore.js';
 import { incrementEntryRevision, removeRoundFromEvent } from './events.entries.service.js';
@@ -28,9 +33,11 @@ export async function endRound({ database, realtime }, userId, roundId, { status
     }
 
     const changes = await transaction.queryRow(
-      `UPDATE rounds SET status = $2, finished_at = coalesce($3, now()), totals = $4 WHERE id = $1
+      `UPDATE rounds
+       SET status = $2, finished_at = coalesce($3, now()), totals = $4, score_checksum = $5
+       WHERE id = $1
        RETURNING status, finished_at AS "finishedAt"`,
-      [roundId, status, finishedAt, card.totals],
+      [roundId, status, finishedAt, card.totals, calculateScoreChecksum(round)],
     );
     await incrementEntryRevision(transaction, roundId);
     return { ...round, ...changes };

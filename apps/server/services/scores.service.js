@@ -2,6 +2,7 @@ import {
   allowsPickUp,
   buildCard,
   calculatePickedUpStrokes,
+  calculateScoreChecksum,
   findPlayer,
 } from '@pipit/domain/rounds';
 import { ConflictError, NotFoundError, ValidationError } from '../lib/errors.js';
@@ -51,8 +52,11 @@ async function saveScoreWithLock(transaction, write) {
     round.status,
   );
   if (round.status !== 'active') {
-    const { totals } = buildCard(await getRound({ database: transaction }, userId, roundId));
-    await transaction.queryRows('UPDATE rounds SET totals = $2 WHERE id = $1', [roundId, totals]);
+    const editedRound = await getRound({ database: transaction }, userId, roundId);
+    await transaction.queryRows(
+      'UPDATE rounds SET totals = $2, score_checksum = $3 WHERE id = $1',
+      [roundId, buildCard(editedRound).totals, calculateScoreChecksum(editedRound)],
+    );
   }
   return savedScore;
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../common/index.js';
 import { buildCard } from './card.js';
 import { calculateTeeRating } from './handicap.js';
 import { buildRoundHoles } from './holes.js';
@@ -51,7 +52,17 @@ export function resolveRoundStatus(currentStatus, requestedStatus) {
     : requestedStatus;
 }
 
-/** Returns the fields of `round` that a list of rounds shows. */
+/** Returns the scores of the round's owner and of its guests. */
+export function listAllScores(round) {
+  return [round, ...round.guests].flatMap((player) => player.scores);
+}
+
+/** Returns a number that changes with every edit to any card of `round`. */
+export function calculateScoreChecksum(round) {
+  return sumBy(listAllScores(round), (score) => Date.parse(score.updatedAt));
+}
+
+/** Returns `round` as an item of a list of rounds. */
 export function summarizeRound(round) {
   const { id, courseId, courseName, eventId, holeCount, status, startedAt } = round;
   const { playedHoleCount, strokes, toPar, putts } = buildCard(round).totals;
@@ -67,5 +78,6 @@ export function summarizeRound(round) {
     strokes,
     toPar,
     putts,
+    scoreChecksum: calculateScoreChecksum(round),
   };
 }

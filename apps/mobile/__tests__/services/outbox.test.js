@@ -100,6 +100,16 @@ describe('outbox order', () => {
 
     expect(listWrites()).toEqual(['DELETE /rounds/round-1']);
   });
+
+  test('sends the deletion of an event round before the round that replaces it', async () => {
+    await startRound({ eventId: 'K7QM4XTD' });
+    await session.roundStore.deleteRound(ROUND_SETUP.id);
+    await startRound({ id: 'round-2', eventId: 'K7QM4XTD' });
+
+    await restoreConnection();
+
+    expect(listWrites()).toEqual(['DELETE /rounds/round-1', 'PUT /rounds/round-2']);
+  });
 });
 
 describe('outbox failures', () => {

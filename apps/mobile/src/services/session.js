@@ -54,7 +54,7 @@ async function openCoreServices({
     profileStore,
     courseStore,
     roundStore,
-    roundSync: createRoundSync({ api, outbox, roundStore }),
+    roundSync: createRoundSync({ api, outbox, courseStore, roundStore }),
     locationTracker: createLocationTracker(platformAdapters.location, deviceState),
   };
 }

@@ -8,7 +8,7 @@ export { STAGES } from './sendOrder.js';
  * Opens a durable queue of idempotent API writes, stored under `name`. An entry has:
  * - `key`: a newer entry replaces the queued one with the same key.
  * - `operation`: selects the handlers given to `registerOperation`.
- * - `groupId`, `stage` and an optional `parentGroupId`: see sendOrder.js.
+ * - `groupId`, `stage` and the optional `parentGroupId` and `orderKey`: see sendOrder.js.
  * - `request`: `{ method, url, data }`, passed to `sendRequest`.
  * - `label`: what the entry is, in the user's words.
  * - `optionalFields`: references in `request.data` to drop if the server refuses them.
@@ -47,6 +47,7 @@ export async function openOutbox({ name, recordStore, sendRequest }) {
       await handlers?.onDeleted?.(entry);
       await queue.settleEntry(entry);
     } else {
+      await handlers?.onRefused?.(entry, error);
       await queue.settleEntry(entry, { ...entry, rejection: { code: error.code } });
     }
   }
@@ -112,7 +113,10 @@ export async function openOutbox({ name, recordStore, sendRequest }) {
     flush,
     dismissNotice: queue.removeNotice,
 
-    /** `handlers` may have `onAcknowledged`, `onDeleted` (410) and `onReferenceRefused`. */
+    /**
+     * `handlers` may have `onAcknowledged`, `onDeleted` (410), `onReferenceRefused`, and `onRefused`
+     * for any other refusal, which can prevent the rejection by enqueueing the entry again.
+     */
     registerOperation(operation, handlers) {
       handlersByOperation.set(operation, handlers);
     },

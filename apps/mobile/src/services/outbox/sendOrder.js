@@ -21,12 +21,21 @@ function dependsOnCreation(entry, creation) {
   );
 }
 
+/** Returns whether an earlier one of `entries` has the `orderKey` of `entry`, and is still to be sent. */
+function hasPredecessor(entry, entries) {
+  return (
+    Boolean(entry.orderKey) &&
+    entries.find((other) => other.orderKey === entry.orderKey && !other.rejection) !== entry
+  );
+}
+
 /** Returns the entry to send next, or undefined. The groups in `deferredGroupIds` wait. */
 export function selectNextEntry(entries, deferredGroupIds) {
   const creations = entries.filter((entry) => entry.stage === STAGES.creation);
   const isSendable = (entry) =>
     !entry.rejection &&
     !deferredGroupIds.has(entry.groupId) &&
+    !hasPredecessor(entry, entries) &&
     !creations.some((creation) => dependsOnCreation(entry, creation));
 
   return [...entries].sort(compareEntries).find(isSendable);

@@ -1,7 +1,8 @@
 import { newRoundSchema, scoreSchema } from '@pipit/domain/rounds';
 import { STAGES } from '../outbox/index.js';
 
-// The outbox entries of a round. Their `groupId` is the round's ID.
+// The outbox entries of a round. Their `groupId` is the round's ID. A player has one round in an
+// event, so the event's ID as `orderKey` sends a deletion before the round that replaces it.
 
 export function buildCreationEntry(round) {
   return {
@@ -9,6 +10,7 @@ export function buildCreationEntry(round) {
     operation: 'createRound',
     groupId: round.id,
     parentGroupId: round.courseId,
+    orderKey: round.eventId,
     stage: STAGES.creation,
     request: { method: 'put', url: `/rounds/${round.id}`, data: newRoundSchema.parse(round) },
     optionalFields: ['eventId', 'bookingId'],
@@ -44,11 +46,12 @@ export function buildStatusEntry({ id, courseName, status, finishedAt }) {
   };
 }
 
-export function buildDeletionEntry({ id, courseName }) {
+export function buildDeletionEntry({ id, eventId, courseName }) {
   return {
     key: `deleteRound:${id}`,
     operation: 'deleteRound',
     groupId: id,
+    orderKey: eventId,
     stage: STAGES.status,
     request: { method: 'delete', url: `/rounds/${id}` },
     label: `Deleting your round at ${courseName}`,

@@ -1,4 +1,7 @@
-import { buildCard, listUnscoredHoleNumbers } from '@pipit/domain/rounds';
+import { buildCard, listAllScores, listUnscoredHoleNumbers } from '@pipit/domain/rounds';
+
+/** An older round that looks empty may have been played on a device that is out of reach. */
+const MAX_DISCARDABLE_AGE_MS = 60 * 60 * 1000;
 
 /** Orders rounds or round summaries from the latest start to the earliest. */
 export function compareByLatestStart(a, b) {
@@ -17,5 +20,16 @@ export function selectCurrentHoleNumber({ holeNumbersByRoundId }, round) {
     holeNumbersByRoundId[round.id] ??
     listUnscoredHoleNumbers(buildCard(round))[0] ??
     round.holes.at(-1).number
+  );
+}
+
+/** Returns whether `round` is new and has no scores or shots, so that deleting it loses nothing. */
+export function isDiscardableRound({ shots }, round) {
+  return (
+    Date.now() - Date.parse(round.startedAt) < MAX_DISCARDABLE_AGE_MS &&
+    listAllScores(round).length === 0 &&
+    Object.values(shots.shotStore.store.getState().itemsById).every(
+      (shot) => shot.roundId !== round.id,
+    )
   );
 }

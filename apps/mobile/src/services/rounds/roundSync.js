@@ -1,23 +1,18 @@
-import { findPlayer, mergeScore, summarizeRound } from '@pipit/domain/rounds';
+import { calculateScoreChecksum, mergeScore, summarizeRound } from '@pipit/domain/rounds';
 import { shallow } from 'zustand/vanilla/shallow';
 import { STAGES } from '../outbox/index.js';
+import { buildDeletionEntry } from './roundEntries.js';
 
 /** Returns whether `localRound`, already merged with `serverRound`, holds anything that it lacks. */
 function isAheadOfServer(localRound, serverRound) {
-  const listVersions = (round, guestId) =>
-    findPlayer(round, guestId).scores.map((score) => score.updatedAt);
-  const guestIds = [null, ...serverRound.guests.map((guest) => guest.id)];
-
   return (
     localRound.status !== serverRound.status ||
-    guestIds.some(
-      (guestId) => !shallow(listVersions(localRound, guestId), listVersions(serverRound, guestId)),
-    )
+    calculateScoreChecksum(localRound) !== calculateScoreChecksum(serverRound)
   );
 }
 
 /** Applies the server's answers to the stored rounds, and returns the functions that download rounds. */
-export function createRoundSync({ api, outbox, roundStore }) {
+export function createRoundSync({ api, outbox, courseStore, roundStore }) {
   const getLocalRound = (roundId) => roundStore.store.getState().roundsById[roundId];
   // A rejected score or status does not count: its cause may be that the server lacks the round.
   const isUploading = (roundId) =>
@@ -30,17 +25,37 @@ export function createRoundSync({ api, outbox, roundStore }) {
   const onDeleted = (entry) => roundStore.removeRound(entry.groupId);
   const onAcknowledged = (entry, serverRound) => roundStore.mergeServerRound(serverRound);
 
+  async function uploadMissingRound(entry, error) {
+    if (error.code === 'ROUND_NOT_FOUND' && getLocalRound(entry.groupId)) {
+      await roundStore.uploadRound(entry.groupId);
+    }
+  }
+
+  async function uploadMissingCourse(entry, error) {
+    const course = await courseStore.loadCourse(entry.request.data.courseId);
+    if (error.code === 'COURSE_NOT_FOUND' && course?.isOwn && getLocalRound(entry.groupId)) {
+      await courseStore.addCourse(course);
+      await roundStore.uploadRound(entry.groupId);
+    }
+  }
+
   outbox.registerOperation('createRound', {
     onAcknowledged,
     onDeleted,
+    onRefused: uploadMissingCourse,
     onReferenceRefused: (entry, field) =>
       roundStore.updateRound(entry.groupId, (round) => ({ ...round, [field]: null })),
   });
-  outbox.registerOperation('endRound', { onAcknowledged, onDeleted });
+  outbox.registerOperation('endRound', {
+    onAcknowledged,
+    onDeleted,
+    onRefused: uploadMissingRound,
+  });
   outbox.registerOperation('saveScore', {
     onAcknowledged: (entry, score) =>
       roundStore.updateRound(entry.groupId, (round) => mergeScore(round, entry.guestId, score)),
     onDeleted,
+    onRefused: uploadMissingRound,
   });
 
   /**
@@ -70,7 +85,14 @@ export function createRoundSync({ api, outbox, roundStore }) {
     }
   }
 
-  /** Downloads each round on which the phone and `firstPage` of the server's history disagree. */
+  /** Repeats the deletion of a round that the server still lists in `summary`, or else downloads it. */
+  function reconcileRound(roundId, summary) {
+    return roundStore.store.getState().deletedRoundIds.includes(roundId)
+      ? outbox.enqueue({ entries: [buildDeletionEntry(summary)] })
+      : downloadRound(roundId);
+  }
+
+  /** Reconciles each round on which the phone and `firstPage` of the server's history disagree. */
   async function reconcileRounds(firstPage) {
     const summariesById = new Map(firstPage.items.map((summary) => [summary.id, summary]));
     const earliestStart = firstPage.nextCursor ? firstPage.items.at(-1).startedAt : '';
@@ -85,7 +107,9 @@ export function createRoundSync({ api, outbox, roundStore }) {
     const staleRoundIds = [...roundIds].filter(
       (roundId) => !isUploading(roundId) && !isInAgreement(roundId),
     );
-    await Promise.allSettled(staleRoundIds.map(downloadRound));
+    await Promise.allSettled(
+      staleRoundIds.map((roundId) => reconcileRound(roundId, summariesById.get(roundId))),
+    );
   }
 
   return { downloadRound, reconcileRounds };

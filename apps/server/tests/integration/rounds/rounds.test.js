@@ -1,4 +1,5 @@
 import { createRange } from '@pipit/domain/common';
+import { summarizeRound } from '@pipit/domain/rounds';
 import { nanoid } from 'nanoid';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -9,6 +10,7 @@ import {
   createUser,
   putRound,
   putScore,
+  UPDATED_AT,
 } from '../../support/factories.js';
 import { setUpTestServer } from '../../support/testServer.js';
 
@@ -186,6 +188,23 @@ describe('GET /rounds', () => {
     await createFinishedRound(user, { score: { strokes: 5, putts: 2 } });
 
     expect((await listRounds()).items).toMatchObject([{ strokes: 90, toPar: 18, putts: 36 }]);
+  });
+
+  test("changes the scoreChecksum of a finished round with a guest's score", async () => {
+    const round = await createFinishedRound(user, { guests: [{ id: 'ana', displayName: 'Ana' }] });
+    const [earlierSummary] = (await listRounds()).items;
+
+    await user.api
+      .put(`/rounds/${round.id}/guests/ana/scores/1`)
+      .send({ strokes: 6, updatedAt: UPDATED_AT });
+
+    expect((await listRounds()).items[0].scoreChecksum).not.toBe(earlierSummary.scoreChecksum);
+  });
+
+  test('lists a finished round exactly as a phone summarizes it', async () => {
+    const round = await createFinishedRound(user);
+
+    expect((await listRounds()).items).toEqual([summarizeRound(round)]);
   });
 
   test('pages through rounds that started at the same instant', async () => {
