@@ -37,7 +37,7 @@ describe('Round Setup', () => {
 
   test('abandons the active round on request before it starts another', async () => {
     const device = createTestDevice();
-    await storeRound(device);
+    await storeRound(device, { strokesByHole: [4] });
     await openRoundSetup(device);
 
     await pressButton('Start round');
@@ -49,6 +49,29 @@ describe('Round Setup', () => {
         { status: 'active' },
       ]),
     );
+  });
+
+  test('discards an active round without scores on request before it starts another', async () => {
+    const device = createTestDevice();
+    await storeRound(device, { holeCount: 9 });
+    await openRoundSetup(device);
+
+    await pressButton('Start round');
+    await pressButton('Discard it and start');
+
+    await waitFor(() =>
+      expect([...device.serverRounds.values()]).toMatchObject([{ holeCount: 18 }]),
+    );
+  });
+
+  test('says that abandoning the active event round withdraws the player', async () => {
+    const device = createTestDevice();
+    await storeRound(device, { eventId: 'K7QM4XTD', strokesByHole: [4] });
+    await openRoundSetup(device);
+
+    await pressButton('Start round');
+
+    expect(await screen.findByText(/shows as withdrawn/)).toBeOnTheScreen();
   });
 
   test('stores a guest typed as +2,5 with a handicap of −2.5', async () => {
@@ -93,7 +116,9 @@ describe('Round Setup', () => {
     const holes = COURSE.holes.map((hole) =>
       hole.number === 18 ? { ...hole, strokeIndex: null } : hole,
     );
-    const device = await openRoundSetup(createTestDevice({ course: { ...COURSE, holes } }));
+    const device = await openRoundSetup(
+      createTestDevice({ course: { ...COURSE, holes, hasImportedStrokeIndexes: false } }),
+    );
 
     await chooseOption('Net');
     await pressButton('Add stroke indexes');
@@ -104,10 +129,27 @@ describe('Round Setup', () => {
     await waitForLatestRound(device, { scoringFormat: 'net' });
   });
 
+  test('corrects stroke indexes that the player supplied', async () => {
+    const device = await openRoundSetup(
+      createTestDevice({ course: { ...COURSE, hasImportedStrokeIndexes: false } }),
+    );
+
+    await pressButton('Edit the stroke indexes');
+    await fillField('Stroke index of hole 1', '2');
+    await fillField('Stroke index of hole 2', '1');
+    await pressButton('Save');
+    await pressButton('Start round');
+
+    await waitForLatestRound(device, {
+      holes: expect.arrayContaining([{ number: 1, par: 4, strokeIndex: 2 }]),
+    });
+  });
+
   test('asks for the pars of a catalog course', async () => {
     const course = {
       ...COURSE,
       hasImportedPars: false,
+      hasImportedStrokeIndexes: false,
       hasMap: false,
       holeCount: null,
       par: null,

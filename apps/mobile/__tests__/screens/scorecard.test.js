@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ROUND_SETUP } from '../support/fixtures.js';
-import { pressButton, renderApp } from '../support/renderApp.js';
+import { chooseOption, pressButton, renderApp } from '../support/renderApp.js';
 import { createTestDevice } from '../support/testDevice.js';
 import { storeRound } from '../support/testSession.js';
 
@@ -87,6 +87,54 @@ describe('Scorecard', () => {
     await waitForServerRound(device, { status: 'abandoned' });
   });
 
+  test('offers to discard a round that has no scores', async () => {
+    const device = await openScorecard();
+
+    await pressButton('End round early');
+    await pressButton('Discard round');
+
+    expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
+    await waitFor(() => expect(device.serverRounds.size).toBe(0));
+  });
+
+  test('does not offer to discard a round in which only a guest has scored', async () => {
+    await openScorecard({ guests: GUESTS });
+    await chooseOption(/^Ana/);
+    await pressButton('5 strokes');
+
+    await pressButton('End round early');
+
+    await screen.findByRole('button', { name: 'Abandon round' });
+    expect(screen.queryByRole('button', { name: 'Discard round' })).toBeNull();
+  });
+
+  test('does not offer to discard an old round, which another device may have scored', async () => {
+    const device = createTestDevice();
+    jest.useFakeTimers({ now: Date.now() - 2 * 60 * 60 * 1000 });
+    await storeRound(device);
+    jest.useRealTimers();
+    await renderApp(device);
+    await pressButton('Resume round');
+    await pressButton('Score');
+
+    await pressButton('End round early');
+
+    await screen.findByRole('button', { name: 'Abandon round' });
+    expect(screen.queryByRole('button', { name: 'Discard round' })).toBeNull();
+  });
+
+  test('does not repeat an error on returning to its hole', async () => {
+    await openScorecard({ strokesByHole: [3] });
+    await pressButton(/^Hole 1,/);
+    await pressButton('4 putts');
+    await screen.findByText("Putts can't be more than strokes.");
+
+    await pressButton(/^Hole 2,/);
+    await pressButton(/^Hole 1,/);
+
+    expect(screen.queryByText("Putts can't be more than strokes.")).toBeNull();
+  });
+
   test('finishes once when Finish is double-tapped', async () => {
     const device = await openScorecard({ holeCount: 9, strokesByHole: Array(9).fill(4) });
     const finishButton = screen.getByRole('button', { name: 'Finish round' });
@@ -109,6 +157,59 @@ describe('Scorecard in group and handicap play', () => {
     await waitForServerRound(device, {
       scores: [{ strokes: 4 }],
       guests: [5, 6, 7].map((strokes) => ({ scores: [{ strokes }] })),
+    });
+  });
+
+  test("edits a guest's score after a tap on a cell of their card", async () => {
+    const device = await openScorecard({ guests: [GUESTS[0]], strokesByHole: [4] });
+    await chooseOption(/^Ana/);
+
+    await pressButton('Hole 1, par 4, no score');
+    await pressButton('6 strokes');
+
+    await waitForServerRound(device, {
+      scores: [{ strokes: 4 }],
+      guests: [{ scores: [{ holeNumber: 1, strokes: 6 }] }],
+    });
+  });
+
+  test('stays on a player whose strokes are corrected', async () => {
+    await openScorecard({ guests: GUESTS });
+    await pressButton('4 strokes');
+    await pressButton('5 strokes');
+
+    await chooseOption(/^Ana/);
+    await pressButton('6 strokes');
+
+    expect(await screen.findByRole('radio', { name: 'Ana, 6 strokes' })).toBeChecked();
+  });
+
+  test('starts the next hole with the user', async () => {
+    await openScorecard({ guests: GUESTS });
+    await pressButton('4 strokes');
+
+    await pressButton('Next hole');
+    await pressButton('Score');
+
+    expect(screen.getByRole('radio', { name: /^You/ })).toBeChecked();
+  });
+
+  test("fills in a guest's card after the round without changing the user's", async () => {
+    const device = await openScorecard({
+      guests: [GUESTS[0]],
+      holeCount: 9,
+      strokesByHole: Array(9).fill(4),
+    });
+    await pressButton('Finish round');
+
+    await pressButton('Hole 1, par 4, no score');
+    await pressButton('5 strokes');
+    await pressButton('Next hole');
+    await pressButton('6 strokes');
+
+    await waitForServerRound(device, {
+      scores: Array(9).fill({ strokes: 4 }),
+      guests: [{ scores: [{ strokes: 5 }, { strokes: 6 }] }],
     });
   });
 

@@ -34,3 +34,7 @@ export function describeFormatResult(totals, scoringFormat) {
     ? `Net ${formatToPar(totals.netToPar)}`
     : formatCount(totals.stablefordPoints, 'pt');
 }
+
+export function describeAbandonment(round) {
+  return `An abandoned round stays in your history but is left out of your stats${round.eventId ? ', and shows as withdrawn on the leaderboard' : ''}.`;
+}

@@ -80,7 +80,7 @@ export function ScoreKeypad({ round, player, hole, onChange }) {
           </Text>
         </Row>
       ) : (
-        <Section title="Tee shot" isCompact>
+        <Section title={joinDetails('Tee shot', playerName)} isCompact>
           <KeyRow keys={teeResultKeys} />
         </Section>
       )}

@@ -26,12 +26,14 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
 /**
  * The frame of a screen: a fixed `header`, the content, and a `footer` of buttons, all clear of the
  * safe areas and the keyboard. Pass `isScrollable={false}` when the content is its own list.
+ * A change of `contentKey` remounts the content, scrolled to the top.
  */
 export function Screen({
   header,
   footer,
   hasHeroHeader = false,
   isScrollable = true,
+  contentKey,
   contentStyle,
   onRefresh,
   children,
@@ -52,6 +54,7 @@ export function Screen({
       <View style={[hasHeroHeader && styles.hero, { paddingTop: insets.top }]}>{header}</View>
       {isScrollable ? (
         <ScrollView
+          key={contentKey}
           contentContainerStyle={[
             styles.content,
             {
@@ -86,6 +89,7 @@ Screen.propTypes = {
   footer: PropTypes.node,
   hasHeroHeader: PropTypes.bool,
   isScrollable: PropTypes.bool,
+  contentKey: PropTypes.number,
   contentStyle: stylePropType,
   onRefresh: PropTypes.func,
   children: PropTypes.node,

@@ -30,13 +30,13 @@ function Scorecard({ round }) {
   const navigation = useNavigation();
   const players = usePlayers(round);
   const currentHole = useCurrentHole(round);
-  const { selectedPlayer, selectPlayer, saveChanges, error } = useScoreEntry(
+  const { selectedPlayer, selectPlayer, selectHole, saveChanges, error } = useScoreEntry(
     round,
     players,
     currentHole,
   );
   const finish = useRoundFinish(round.id);
-  const { hole, holeIndex, nextHole, goToHole } = currentHole;
+  const { hole, holeIndex, nextHole } = currentHole;
   const [{ card: userCard }] = players;
   const isComplete = userCard.totals.playedHoleCount === round.holeCount;
   const isGroup = players.length > 1;
@@ -47,7 +47,7 @@ function Scorecard({ round }) {
         holes={splitIntoNines(selectedPlayer.card.holes)[Math.floor(holeIndex / 9)]}
         extraFields={FORMAT_FIELDS[round.scoringFormat]}
         currentHoleNumber={hole.number}
-        onSelectHole={goToHole}
+        onSelectHole={selectHole}
       />
     </Card>
   );
@@ -62,6 +62,7 @@ function Scorecard({ round }) {
     <Screen
       header={<Header title={TITLE} hasWideAction action={<SyncBadge groupId={round.id} />} />}
       footer={footer}
+      contentKey={hole.number}
       contentStyle={{ gap: SPACING.md }}
     >
       <SyncNotices />
