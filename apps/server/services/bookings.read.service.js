@@ -1,4 +1,4 @@
-import { calculateValidUntil, getLocalDate } from '@pipit/domain/bookings';
+import { calculateValidUntil, getLocalDate, getUtcOffset } from '@pipit/domain/bookings';
 
 /** Covers all of yesterday in any time zone, so that the app can explain an expired pass. */
 const LIST_LOOKBACK_MS = 49 * 60 * 60 * 1000;
@@ -7,7 +7,7 @@ export const BOOKING_COLUMNS = `
   bookings.id, course_id AS "courseId", courses.name AS "courseName", tee_time AS "teeTime",
   bookings.time_zone AS "timeZone", players, status, external_ref AS "externalRef"`;
 
-// A local date is within one day of the tee time's UTC date. `buildBooking` picks the exact one.
+// A local date is within one day of the tee time's UTC date. `buildPass` picks the exact one.
 const SELECT_BOOKINGS_SQL = `
   SELECT ${BOOKING_COLUMNS}, user_id AS "userId", previous_tee_time AS "previousTeeTime",
          has_checkin AS "hasCheckin", barcode,
@@ -18,19 +18,26 @@ const SELECT_BOOKINGS_SQL = `
             AND abs(local_date - (tee_time AT TIME ZONE 'UTC')::date) <= 1) AS "checkinsByDate"
   FROM bookings JOIN courses ON courses.id = course_id`;
 
-function buildBooking({ barcode, checkinsByDate, ...booking }) {
+function buildPass(booking, barcode, checkinsByDate) {
   if (!booking.hasCheckin || booking.status === 'cancelled') {
-    return { ...booking, pass: null };
+    return null;
   }
 
   const checkin = checkinsByDate?.[getLocalDate(booking.teeTime, booking.timeZone)];
-  const pass = {
+  return {
     barcode,
     validUntil: calculateValidUntil(booking),
     checkedInAt: checkin ? new Date(checkin.at).toISOString() : null,
     pointsAwarded: checkin?.points ?? null,
   };
-  return { ...booking, pass };
+}
+
+function buildBooking({ barcode, checkinsByDate, ...booking }) {
+  return {
+    ...booking,
+    utcOffset: getUtcOffset(booking.teeTime, booking.timeZone),
+    pass: buildPass(booking, barcode, checkinsByDate),
+  };
 }
 
 /** Returns the booking, of any user, whose pass has `barcode`, or null. */

@@ -1,4 +1,4 @@
-import { BARCODE_LENGTH, resolveTeeTime } from '@pipit/domain/bookings';
+import { BARCODE_LENGTH, convertToInstant } from '@pipit/domain/bookings';
 import { customAlphabet } from 'nanoid';
 import { ConflictError, NotFoundError } from '../lib/errors.js';
 import { findBookingByBarcode, listBookings } from './bookings.read.service.js';
@@ -55,7 +55,8 @@ export function saveBooking({ database }, userId, bookingId, input) {
     await assertNotDeleted(transaction, { userId, recordType: 'booking', recordId: bookingId });
 
     const course = await getCourseCard({ database: transaction }, userId, input.courseId);
-    const { teeTime, timeZone } = resolveTeeTime(course, input);
+    const timeZone = course.timeZone ?? input.timeZone;
+    const teeTime = convertToInstant(input.date, input.time, timeZone);
     const { barcode } = await transaction.queryRow(
       `INSERT INTO bookings (id, user_id, course_id, tee_time, time_zone, players, barcode)
        VALUES ($1, $2, $3, $4, $5, $6, $7)

@@ -1,18 +1,13 @@
 import { convertToInstant } from './localTime.js';
 import { calculateValidUntil } from './passes.js';
 
-/** Returns the `{ teeTime, timeZone }` of a manual booking's `input` at `course`. */
-export function resolveTeeTime(course, input) {
-  const timeZone = course.timeZone ?? input.timeZone;
-  return { teeTime: convertToInstant(input.date, input.time, timeZone), timeZone };
-}
-
 /**
  * Returns the booking to show while `input` has not reached the server. A stored pass is kept only
  * if the course and date are unchanged, because a scanner would refuse it otherwise.
  */
 export function buildManualBooking({ id, courseId, pass, roundIds = [] }, course, input) {
-  const schedule = resolveTeeTime(course, input);
+  const { date, time, timeZone, players } = input;
+  const schedule = { teeTime: convertToInstant(date, time, timeZone), timeZone };
   const isPassValid = courseId === course.id && pass?.validUntil === calculateValidUntil(schedule);
 
   return {
@@ -21,7 +16,7 @@ export function buildManualBooking({ id, courseId, pass, roundIds = [] }, course
     courseId: course.id,
     courseName: course.name,
     hasCheckin: course.hasCheckin,
-    players: input.players,
+    players,
     status: 'confirmed',
     externalRef: null,
     previousTeeTime: null,

@@ -15,7 +15,8 @@ function isSupportedYear(isoText) {
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
-function isTimeZone(timeZone) {
+/** Returns whether this runtime knows `timeZone`. Hermes on iOS lacks some, such as Asia/Kolkata. */
+export function isTimeZone(timeZone) {
   try {
     return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
   } catch {

@@ -20,7 +20,8 @@ export function buildBooking({
   players = 4,
   ...fields
 } = {}) {
-  const booking = buildManualBooking({ id }, TOKYO_COURSE, { date, time, players });
+  const { timeZone } = TOKYO_COURSE;
+  const booking = buildManualBooking({ id }, TOKYO_COURSE, { date, time, timeZone, players });
   const pass = {
     barcode: '1234567890123456',
     validUntil: calculateValidUntil(booking),

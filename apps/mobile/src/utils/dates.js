@@ -1,9 +1,19 @@
+import { getLocalTime } from '@pipit/domain/bookings';
 // Metro does not remove unused exports, so each date-fns function is imported from its own module.
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Formats a wall-clock time. It is created once, because that is slow on Hermes. */
+const CLOCK_FORMAT = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+});
 
 /** Converts a Date, milliseconds, an instant or a YYYY-MM-DD date (local midnight) to a Date. */
 export function convertToDate(value) {
@@ -34,11 +44,11 @@ export function formatDistantYear(value) {
 
 /** Returns the time on the phone's 12-hour or 24-hour clock, in `timeZone` if it is given. */
 export function formatTime(value, timeZone) {
-  return convertToDate(value).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone,
-  });
+  const clockTime = timeZone ? getLocalTime(value, timeZone) : formatDate(value, 'HH:mm');
+  return CLOCK_FORMAT.format(new Date(`2000-01-01T${clockTime}:00Z`)).replace(
+    /\s/g,
+    NO_BREAK_SPACE,
+  );
 }
 
 /** Returns the time of `value`, preceded by its date unless that is today. */

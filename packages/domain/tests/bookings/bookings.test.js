@@ -98,8 +98,8 @@ describe('selectCheckinBooking', () => {
 });
 
 describe('buildManualBooking', () => {
-  const course = { id: 'tokyo', timeZone: 'Asia/Tokyo' };
-  const input = { date: '2027-06-12', time: '16:00', players: 2 };
+  const course = { id: 'tokyo' };
+  const input = { date: '2027-06-12', time: '16:00', timeZone: 'Asia/Tokyo', players: 2 };
 
   test('keeps the pass when only the time changes', () => {
     expect(buildManualBooking(buildBooking(), course, input).pass).toBe(PASS);

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { convertToInstant, getLocalDate, getLocalTime } from '../../bookings/index.js';
+import {
+  convertToInstant,
+  getLocalDate,
+  getLocalTime,
+  getUtcOffset,
+} from '../../bookings/index.js';
 
 describe('convertToInstant', () => {
   test.each([
@@ -30,5 +35,17 @@ describe('convertToInstant', () => {
       }),
       { seed: 18, numRuns: 2000 },
     );
+  });
+});
+
+describe('getUtcOffset', () => {
+  test.each([
+    ['2027-06-12T02:54:00Z', 'Asia/Kolkata', '+05:30'],
+    ['2027-03-13T11:00:00Z', 'America/New_York', '-05:00'],
+    ['2027-03-14T10:00:00Z', 'America/New_York', '-04:00'],
+    ['2027-04-03T18:00:00Z', 'Pacific/Auckland', '+12:00'],
+    ['2027-01-08T09:00:00Z', 'Europe/London', '+00:00'],
+  ])('at %s in %s is %s', (instant, timeZone, expected) => {
+    expect(getUtcOffset(instant, timeZone)).toBe(expected);
   });
 });

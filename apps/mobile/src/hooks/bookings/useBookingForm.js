@@ -1,4 +1,5 @@
 import { getLocalDate, getLocalTime } from '@pipit/domain/bookings';
+import { isTimeZone } from '@pipit/domain/common';
 import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid';
 import { useEffect, useState } from 'react';
@@ -34,7 +35,9 @@ export function useBookingForm({ bookingId, courseId: chosenCourseId }) {
   const courseId = chosenCourseId ?? booking.courseId;
   const courseQuery = useCourse(courseId);
   const course = courseQuery.data;
-  const timeZone = course?.timeZone ?? booking.timeZone ?? phoneTimeZone;
+  // The server applies the course's time zone, even if this phone does not know it.
+  const timeZone =
+    [course?.timeZone, booking.timeZone].filter(Boolean).find(isTimeZone) ?? phoneTimeZone;
   const today = getLocalDate(useCurrentTime(), timeZone);
   const isNew = !booking.teeTime;
   const values = {

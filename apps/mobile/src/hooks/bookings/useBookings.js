@@ -1,3 +1,4 @@
+import { isTimeZone } from '@pipit/domain/common';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -20,7 +21,8 @@ function selectBookingIdsByRoundId({ roundsById }) {
 
 /**
  * Returns `{ data, error, dataUpdatedAt, refetch }` for the user's bookings, offline too. `data`
- * includes the bookings and rounds that are only on this phone.
+ * includes the bookings and rounds that are only on this phone. Each `timeZone` is one that this
+ * phone can use: where it does not know the name, the offset at the tee time replaces it.
  */
 export function useBookings() {
   const roundState = useSession().roundStore.store;
@@ -36,6 +38,7 @@ export function useBookings() {
     ];
     return applyBookingEntries(page?.items ?? [], entries).map((booking) => ({
       ...booking,
+      timeZone: isTimeZone(booking.timeZone) ? booking.timeZone : booking.utcOffset,
       roundIds: listRoundIds(booking),
     }));
   }, [page, entries, bookingIdsByRoundId, deletedRoundIds]);

@@ -24,6 +24,10 @@ describe('PUT /bookings/:id', () => {
     expect(booking).toMatchObject({ teeTime: '2027-06-11T23:24:00.000Z', timeZone: 'Asia/Tokyo' });
   });
 
+  test("gives the course's offset, for a phone that does not know its time zone", async () => {
+    expect((await createBooking(user, { courseId })).utcOffset).toBe('+09:00');
+  });
+
   test("uses the phone's time zone at a course without coordinates", async () => {
     const booking = await createBooking(user, { courseId: (await createCourse(user)).id });
 
