@@ -78,6 +78,19 @@ describe('An expired session', () => {
   });
 });
 
+describe('A token that the keychain cannot read', () => {
+  test('leads to Sign-in, after which the active round is still there', async () => {
+    const device = await createDeviceWithUnsyncedScores();
+    device.platformAdapters.secureStorage.readSecret = () =>
+      Promise.reject(new Error('Decryption failed'));
+    await renderApp(device);
+
+    await submitSignIn();
+
+    expect(await screen.findByRole('button', { name: 'Resume round' })).toBeOnTheScreen();
+  });
+});
+
 describe('Sign out', () => {
   async function switchAccount() {
     const device = await createDeviceWithUnsyncedScores();

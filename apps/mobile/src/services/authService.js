@@ -56,7 +56,8 @@ export function createAuthService(platformAdapters) {
 
   function restoreSession() {
     return mutex.runExclusive(async () => {
-      const secret = await secureStorage.readSecret(CREDENTIALS_SECRET_NAME);
+      // Android can lose the key that decrypts the secret. Signing in again stores a new one.
+      const secret = await secureStorage.readSecret(CREDENTIALS_SECRET_NAME).catch(() => null);
       if (secret) {
         await startSession(JSON.parse(secret));
       }
