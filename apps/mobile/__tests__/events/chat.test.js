@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { throwApiError } from '../support/fakeApi.js';
 import {
   EVENT,
   navigateToEvent,
   openEvent,
   OTHER_MEMBER,
+  OWN_MEMBER,
   selectEventTab,
 } from '../support/fakeEvents.js';
 import { USER } from '../support/fixtures.js';
@@ -120,6 +122,25 @@ describe('sending a message', () => {
       MESSAGE,
     ]);
     expect(screen.getAllByText('Save me a seat')).toHaveLength(1);
+  });
+
+  test('delivers a backlog in order after the server has limited its rate', async () => {
+    const device = await queueMessageOffline('One');
+    await sendMessage('Two');
+    const handleMessage = jest
+      .fn(({ body }) => device.realtime.publishMessage(EVENT.id, { ...OWN_MEMBER, ...body }))
+      .mockImplementationOnce(() => throwApiError(429, 'RATE_LIMITED'));
+    device.api.addRoute('POST /events/:id/messages', handleMessage);
+
+    await act(() => device.setOnline(true));
+
+    await waitFor(() =>
+      expect(device.realtime.eventsById.get(EVENT.id).messages).toMatchObject([
+        { text: 'Two' },
+        { text: 'One' },
+        MESSAGE,
+      ]),
+    );
   });
 
   test('says so when the event closed before it could be delivered', async () => {

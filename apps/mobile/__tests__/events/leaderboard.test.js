@@ -112,6 +112,17 @@ describe('the leaderboard', () => {
     );
   });
 
+  test('leads a player whose round has ended to its summary', async () => {
+    const device = await createEventDevice();
+    await storeRound(device, { eventId: EVENT.id, strokesByHole: [4], status: 'abandoned' });
+    await renderApp(device);
+    await navigateToEvent();
+
+    await pressButton('Your round');
+
+    expect(await screen.findByRole('button', { name: 'Leaderboard' })).toBeOnTheScreen();
+  });
+
   test('offers to resume a round that exists only on the phone', async () => {
     const device = await createEventDevice();
     await storeRound(device, { eventId: EVENT.id });
@@ -140,9 +151,26 @@ describe('a final result', () => {
   test('says when countback decided the winner', async () => {
     const { realtime } = await openEvent({ status: 'closed' });
 
-    realtime.publishRows(EVENT.id, [buildRow(OTHER_MEMBER, { countbackHoleCount: 6 })]);
+    realtime.publishRows(EVENT.id, [
+      buildRow(OTHER_MEMBER, { playedHoleCount: 18, countbackHoleCount: 6 }),
+    ]);
 
     expect(await screen.findByText('On countback, last 6 holes')).toBeOnTheScreen();
+  });
+
+  test("says when the winner's card was unfinished", async () => {
+    await openEvent({ status: 'closed' });
+
+    expect(screen.getByText('After 3 of 18 holes')).toBeOnTheScreen();
+  });
+
+  test('cannot be shared once the event is reopened', async () => {
+    const { serverEvent } = await openEvent({ status: 'closed' });
+    serverEvent.status = 'open';
+
+    await pressButton('Share result');
+
+    expect(await screen.findByText('No final result yet')).toBeOnTheScreen();
   });
 
   test('is shared as an image', async () => {

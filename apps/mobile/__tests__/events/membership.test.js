@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { throwApiError } from '../support/fakeApi.js';
 import {
   createEventDevice,
   EVENT,
@@ -16,6 +17,7 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp.js';
+import { storeRound } from '../support/testSession.js';
 
 const JOIN_LINK = 'pipit://join/K7QM4XTD';
 
@@ -71,6 +73,15 @@ describe('Join Event', () => {
   test('finds the ID in a pasted invitation', async () => {
     const { platformAdapters } = await openEventForm('Join event');
     platformAdapters.clipboard.readText.mockResolvedValue(`Join us on Pipit\n${JOIN_LINK}`);
+
+    await pressButton('Paste');
+
+    expect(await screen.findByText(EVENT.name)).toBeOnTheScreen();
+  });
+
+  test('finds the ID in a pasted line of an invitation', async () => {
+    const { platformAdapters } = await openEventForm('Join event');
+    platformAdapters.clipboard.readText.mockResolvedValue('Event ID: K7QM 4XTD');
 
     await pressButton('Paste');
 
@@ -186,6 +197,21 @@ describe('Details', () => {
     expect(
       await screen.findByText(/2 cards aren't finished: • Priya Nair, thru 3/),
     ).toBeOnTheScreen();
+  });
+
+  test("does not close the event while the organizer's own scores are unsent", async () => {
+    const device = await createEventDevice({ organizerId: USER.id });
+    device.api.addRoute('PUT /rounds/:id/scores/:hole', () =>
+      throwApiError(503, 'DATABASE_UNAVAILABLE'),
+    );
+    await storeRound(device, { eventId: EVENT.id, strokesByHole: [4] });
+    await renderApp(device);
+    await navigateToEvent();
+    await selectEventTab('Details');
+
+    await pressButton('Close event');
+
+    expect(await screen.findByText(/^Your latest scores haven't synced/)).toBeOnTheScreen();
   });
 
   test('lets the organizer reopen a closed event', async () => {

@@ -98,7 +98,14 @@ export function DetailsTab({ event, reportedMessages }) {
       ListFooterComponent={
         <Column gap="lg" style={styles.footer}>
           {isOpen && isOrganizer && <RemovedMembers event={event} />}
-          {isOpen && <Button label="Leave event" variant="dangerLink" onPress={leaving.run} />}
+          {isOpen && (
+            <Button
+              label="Leave event"
+              variant="dangerLink"
+              isLoading={leaving.isRunning}
+              onPress={leaving.run}
+            />
+          )}
         </Column>
       }
       onRefresh={() => events.refetchEvent(event.id)}

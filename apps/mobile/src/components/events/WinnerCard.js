@@ -3,6 +3,14 @@ import { Card, Column, Figure, Icon, Row, Text } from '../../design-system/index
 import { describeCountback, formatRowScore, SCORE_LABELS } from './eventText.js';
 import { eventPropType, rowPropType } from './propTypes.js';
 
+/** Returns what qualifies the result of a single `winner`, or null. */
+function describeWin(winner, { holeCount }) {
+  if (winner.playedHoleCount < holeCount) {
+    return `After ${winner.playedHoleCount} of ${holeCount} holes`;
+  }
+  return winner.countbackHoleCount ? `On countback, ${describeCountback(winner)}` : null;
+}
+
 /** Names the winner of a closed event, if anyone scored. */
 export function WinnerCard({ event, rows }) {
   const winners = rows.filter((row) => row.rank === 1);
@@ -10,7 +18,7 @@ export function WinnerCard({ event, rows }) {
     return null;
   }
 
-  const countback = describeCountback(winners[0]);
+  const note = winners.length === 1 ? describeWin(winners[0], event) : null;
   return (
     <Card isHero accessible>
       <Row gap="md">
@@ -24,9 +32,9 @@ export function WinnerCard({ event, rows }) {
           <Text variant="heading" color="onHero" numberOfLines={3} maxFontSizeMultiplier={1.15}>
             {winners.map((row) => row.displayName).join(', ')}
           </Text>
-          {countback && (
+          {note && (
             <Text variant="supporting" color="onHeroSecondary">
-              {`On countback, ${countback}`}
+              {note}
             </Text>
           )}
         </Column>

@@ -1,10 +1,18 @@
 import PropTypes from 'prop-types';
 import { Button, Card, Icon, Row, Text } from '../../design-system/index.js';
-import { useDataExport } from '../../hooks/settings/useDataExport.js';
+import { useFileExport } from '../../hooks/useFileExport.js';
 import { ErrorBanner } from '../common/ErrorBanner.js';
 
+const EXPORTS_BY_FORMAT = {
+  csv: { url: '/me/export/rounds.csv', baseName: 'pipit-rounds' },
+  json: { url: '/me/export', baseName: 'pipit-data' },
+};
+
 export function ExportCard({ format, icon, title, description }) {
-  const dataExport = useDataExport(format);
+  const dataExport = useFileExport(
+    { ...EXPORTS_BY_FORMAT[format], format },
+    { isErrorInline: true },
+  );
 
   return (
     <Card gap="md">
@@ -28,7 +36,7 @@ export function ExportCard({ format, icon, title, description }) {
 }
 
 ExportCard.propTypes = {
-  format: PropTypes.oneOf(['csv', 'json']).isRequired,
+  format: PropTypes.oneOf(Object.keys(EXPORTS_BY_FORMAT)).isRequired,
   icon: PropTypes.string.isRequired,
   title: PropTypes.string.isRequired,
   description: PropTypes.string.isRequired,

@@ -6,6 +6,11 @@ import { useAction } from '../useAction.js';
 
 const MAX_LISTED_CARD_COUNT = 8;
 
+const CLOSING_MESSAGES = {
+  ROUND_NOT_SYNCED:
+    "Your latest scores haven't synced, so they wouldn't count. Close once they have.",
+};
+
 function describeUnfinishedCards(event, rows) {
   const lines = rows
     .filter((row) => !row.isWithdrawn && row.playedHoleCount < event.holeCount)
@@ -53,14 +58,17 @@ export function useEventActions(event) {
     }
   }
 
-  const closing = useAction(async () => {
+  async function closeEvent() {
+    await events.syncOwnRound(event);
     const { rows } = await queryClient.fetchQuery(events.buildLeaderboardQuery(event.id));
     await changeStatus('closed', {
       title: 'Close this event?',
       message: `${describeUnfinishedCards(event, rows)}\n\nClosing makes the result final and ends the chat. Scores that arrive later won't count.`,
       confirmLabel: 'Close event',
     });
-  });
+  }
+
+  const closing = useAction(closeEvent, { messages: CLOSING_MESSAGES });
 
   const reopening = useAction(() =>
     changeStatus('open', {

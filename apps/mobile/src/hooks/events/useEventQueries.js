@@ -24,7 +24,7 @@ export function useEventList() {
 /** `data` has no `role` when the user is not a member. A null `eventId` disables the query. */
 export function useEvent(eventId) {
   const { events } = useSession();
-  return useFocusedQuery({ ...events.buildEventQuery(eventId), enabled: Boolean(eventId) });
+  return useLiveQuery({ ...events.buildEventQuery(eventId), enabled: Boolean(eventId) });
 }
 
 export function useLeaderboard(eventId) {

@@ -1,21 +1,29 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { captureRef } from 'react-native-view-shot';
 import { QueryFallback } from '../../components/common/QueryFallback.js';
 import { ResultPoster } from '../../components/events/ResultPoster.js';
-import { useSession } from '../../context/AuthContext.js';
 import { usePlatform } from '../../context/PlatformContext.js';
-import { Button, Card, Header, RADII, Screen, Skeleton, Text } from '../../design-system/index.js';
+import {
+  Button,
+  Card,
+  Header,
+  RADII,
+  Screen,
+  Skeleton,
+  StateView,
+  Text,
+} from '../../design-system/index.js';
 import { useEvent, useLeaderboard } from '../../hooks/events/useEventQueries.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useFileExport } from '../../hooks/useFileExport.js';
 
-/** Tells a spreadsheet that the file is UTF-8. Decoding the response can drop the server's own. */
-const BYTE_ORDER_MARK = '\uFEFF';
+const REOPENED_MESSAGE = 'The organizer has reopened this event, so the result may still change.';
 
 export function EventResultScreen() {
   const { eventId } = useRoute().params;
-  const { api } = useSession();
-  const { files, share } = usePlatform();
+  const navigation = useNavigation();
+  const { share } = usePlatform();
   const event = useEvent(eventId).data;
   const leaderboard = useLeaderboard(eventId);
   const posterRef = useRef(null);
@@ -24,16 +32,9 @@ export function EventResultScreen() {
     const uri = await captureRef(posterRef, { format: 'png' });
     await share.shareFile({ uri, mimeType: 'image/png' });
   });
-  const csvExport = useAction(
-    async () => {
-      const csv = await api.get(`/events/${eventId}/result.csv`);
-      const uri = await files.writeTemporaryFile(
-        `pipit-result-${eventId}.csv`,
-        csv.startsWith(BYTE_ORDER_MARK) ? csv : BYTE_ORDER_MARK + csv,
-      );
-      await share.shareFile({ uri, mimeType: 'text/csv' });
-    },
-    { messages: { EVENT_OPEN: 'This event was reopened, so it has no final result yet.' } },
+  const csvExport = useFileExport(
+    { url: `/events/${eventId}/result.csv`, baseName: `pipit-result-${eventId}`, format: 'csv' },
+    { messages: { EVENT_OPEN: REOPENED_MESSAGE } },
   );
 
   const header = <Header title="Share result" />;
@@ -43,6 +44,20 @@ export function EventResultScreen() {
         <QueryFallback query={leaderboard} errorTitle="Can't load the result">
           <Skeleton height={420} radius={RADII.hero} />
         </QueryFallback>
+      </Screen>
+    );
+  }
+
+  if (event.status === 'open') {
+    return (
+      <Screen header={header}>
+        <StateView
+          icon="lock-open-outline"
+          title="No final result yet"
+          message={REOPENED_MESSAGE}
+          actionLabel="See the leaderboard"
+          onAction={() => navigation.goBack()}
+        />
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
 import { EVENT_ID_LENGTH, normalizeEventId, parseJoinLink } from '@pipit/domain/events';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { ErrorBanner } from '../../components/common/ErrorBanner.js';
 import { EventPreview } from '../../components/events/EventPreview.js';
 import { useSession } from '../../context/AuthContext.js';
@@ -22,9 +22,12 @@ import { useAction } from '../../hooks/useAction.js';
 
 const JOIN_MESSAGES = { MEMBER_REMOVED: 'The organizer removed you from this event.' };
 
-/** Returns the ID in typed or pasted `text`, which may be a whole invitation. */
+/** Latin letters and digits without word composition, which conflicts with rewriting the text. */
+const ID_KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
+
+/** Returns the ID in typed or pasted `text`, which may be an invitation or its "Event ID:" line. */
 function extractEventId(text) {
-  return (parseJoinLink(text) ?? normalizeEventId(text))
+  return (parseJoinLink(text) ?? normalizeEventId(text.split(':').at(-1)))
     .replace(/[^A-Z0-9]/g, '')
     .slice(0, EVENT_ID_LENGTH);
 }
@@ -82,6 +85,7 @@ export function JoinEventScreen() {
               autoComplete="off"
               autoCorrect={false}
               autoFocus={!isComplete}
+              keyboardType={ID_KEYBOARD_TYPE}
               onChangeText={handleChangeText}
             />
           </Column>

@@ -1,10 +1,11 @@
 import { AppError } from '../errors.js';
+import { selectEventRound } from './eventRounds.js';
 import { getEventQueryKey, refetchEventQueries } from './queryKeys.js';
 
 const LIST_QUERY_KEY = ['/events', {}];
 
 /** Keeps the user's events in the query cache. Every change here needs a connection. */
-export function createEventStore({ api, courseStore, outbox, queryClient, userId }) {
+export function createEventStore({ api, courseStore, outbox, queryClient, roundStore, userId }) {
   const refetchEvent = (eventId) =>
     refetchEventQueries(queryClient, eventId, ['', '/members', '/removals']);
 
@@ -57,6 +58,15 @@ export function createEventStore({ api, courseStore, outbox, queryClient, userId
     cacheEvent(event);
   }
 
+  /** Uploads the user's round in `event`, and throws if any of it is still only on this phone. */
+  async function syncOwnRound(event) {
+    await outbox.flush();
+    const round = selectEventRound(roundStore.store.getState(), event);
+    if (round && outbox.hasGroupEntries(round.id)) {
+      throw new AppError('ROUND_NOT_SYNCED', `Round ${round.id} has queued writes`);
+    }
+  }
+
   async function changeEventStatus(eventId, status) {
     cacheEvent(await api.patch(`/events/${eventId}`, { status }));
     await refetchEventQueries(queryClient, eventId, ['/leaderboard']);
@@ -87,6 +97,7 @@ export function createEventStore({ api, courseStore, outbox, queryClient, userId
     refetchEvent,
     createEvent,
     addMembership,
+    syncOwnRound,
     changeEventStatus,
     leaveEvent,
     removeMember,
