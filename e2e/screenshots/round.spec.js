@@ -2,7 +2,12 @@ import { getTeePoint } from '@pipit/domain/courses';
 import { createRound, putScore } from '@pipit/server/tests/support/factories.js';
 import { fetchSampleCourse, registerUser } from '../support/backend.js';
 import { expect, test } from '../support/phone.js';
-import { getApproachPosition, openRoundSetup, startRound } from '../support/rounds.js';
+import {
+  getApproachPosition,
+  openRoundSetup,
+  scoreHoleFromMap,
+  startRound,
+} from '../support/rounds.js';
 import { captureScreen, failRequests, holdRequests } from '../support/screenshots.js';
 
 async function openPhoneOnFirstTee(openPhone) {
@@ -32,6 +37,38 @@ test('hole map', async ({ openPhone }) => {
   await phone.setDeviceState({ locationPermission: 'denied', isSettingsOpen: true });
   await phone.setDeviceState({ isSettingsOpen: false });
   await captureScreen(phone, 'map/location-denied');
+});
+
+test('competition mode, and a round started by mistake', async ({ openPhone }) => {
+  const { phone } = await openPhoneOnFirstTee(openPhone);
+  await openRoundSetup(phone);
+  await phone.getByRole('switch', 'Competition mode').check();
+  await captureScreen(phone, 'setup/competition-mode');
+  await phone.pressButton('Start round');
+  await phone.pressButton('Zoom to the green');
+  await captureScreen(phone, 'map/green-competition-mode');
+  await phone.pressButton('Score');
+  await phone.pressButton('End round early');
+  await captureScreen(phone, 'scorecard/discard');
+  await phone.pressButton('Discard round');
+  await expect(phone.getByText('No rounds yet')).toBeVisible();
+});
+
+test('a refused score', async ({ openPhone }) => {
+  const { phone } = await openPhoneOnFirstTee(openPhone);
+  await phone.page.route('**/scores/1', (route) => route.continue({ postData: '{}' }));
+  await failRequests(phone, '**/scores/2');
+  await startRound(phone);
+  await scoreHoleFromMap(phone, 5);
+  await scoreHoleFromMap(phone, 4);
+  await phone.pressButton('Leave the map');
+  await captureScreen(phone, 'home/refused-score');
+  await phone.pressButton('Review');
+  await captureScreen(phone, 'sync/pending');
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.pressButton('Sync now');
+  await expect(phone.getByText('Everything is synced')).toBeVisible();
+  await captureScreen(phone, 'sync/synced');
 });
 
 test('hole map without its course', async ({ openPhone }) => {

@@ -7,6 +7,20 @@ import { pressButton, renderApp } from '../support/renderApp.js';
 import { createTestDevice } from '../support/testDevice.js';
 import { storeRound } from '../support/testSession.js';
 
+/** Every hole rises by 1 m in 10 m. A degree of latitude is 111,195 m. */
+const UPHILL_COURSE = {
+  ...COURSE,
+  terrain: {
+    south: COURSE.lat - 0.001,
+    west: COURSE.lng,
+    latStep: 0.01,
+    lngStep: 0.1,
+    rowCount: 2,
+    columnCount: 2,
+    elevationsDm: [0, 0, 1112, 1112],
+  },
+};
+
 let device;
 
 beforeEach(() => {
@@ -73,6 +87,24 @@ describe('Hole Map distances', () => {
     expect(screen.getByText('No elevation data')).toBeOnTheScreen();
   });
 
+  test('adds the height of the green above the player to the distance', async () => {
+    device = createTestDevice({ course: UPHILL_COURSE });
+    await openHoleMap();
+
+    await moveShortOfGreen(100);
+
+    expect(screen.getByLabelText('Plays like 110 m')).toBeOnTheScreen();
+  });
+
+  test('shows no elevation in competition mode', async () => {
+    device = createTestDevice({ course: UPHILL_COURSE });
+
+    await openHoleMap({ isCompetitionMode: true });
+
+    expect(screen.getByText('Competition mode')).toBeOnTheScreen();
+    expect(screen.queryAllByLabelText(/plays like|uphill/i)).toEqual([]);
+  });
+
   test('re-renders neither the map nor its top bar for a GPS update', async () => {
     const renderSpies = [
       jest.spyOn(holeLayout, 'useHoleLayout'),
@@ -87,6 +119,24 @@ describe('Hole Map distances', () => {
 
     expect(renderCounts).not.toContain(0);
     expect(countRenders()).toEqual(renderCounts);
+  });
+});
+
+describe('Hole Map target', () => {
+  test('starts a drive from the tee, with the distance to it and from it', async () => {
+    await openHoleMap();
+
+    expect(screen.getAllByLabelText(/^(To target 20[56]|Target to green 14[45]) m$/)).toHaveLength(
+      2,
+    );
+  });
+
+  test('has no distances while the view of the green leaves it out', async () => {
+    await openHoleMap();
+
+    await pressButton('Zoom to the green');
+
+    expect(screen.queryAllByLabelText(/target/i)).toEqual([]);
   });
 });
 
@@ -156,6 +206,22 @@ describe('Hole Map imagery', () => {
     await loadImagery();
 
     expect(queryDrawing()).not.toBeNull();
+  });
+
+  test('shows that the aerial image is loading after the player asks for it', async () => {
+    await openHoleMap();
+
+    await pressButton('Show the aerial image');
+
+    expect(screen.getByRole('button', { name: 'Show the aerial image' })).toBeBusy();
+  });
+
+  test('does not offer the aerial image in a build without a Maps key', async () => {
+    device.platformAdapters.appConfig.hasMapsKey = false;
+
+    await openHoleMap();
+
+    expect(screen.queryByRole('button', { name: 'Show the aerial image' })).toBeNull();
   });
 
   test('returns to the drawn hole when the player picks it', async () => {

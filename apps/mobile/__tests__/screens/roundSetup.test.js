@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { COURSE } from '../support/fixtures.js';
 import { chooseOption, fillField, pressButton, renderApp } from '../support/renderApp.js';
 import { createTestDevice } from '../support/testDevice.js';
@@ -72,6 +72,15 @@ describe('Round Setup', () => {
     await pressButton('Start round');
 
     expect(await screen.findByText(/shows as withdrawn/)).toBeOnTheScreen();
+  });
+
+  test('turns on competition mode with a tap on its label', async () => {
+    const device = await openRoundSetup();
+
+    await userEvent.press(await screen.findByText('Competition mode'));
+    await pressButton('Start round');
+
+    await waitForLatestRound(device, { isCompetitionMode: true });
   });
 
   test('stores a guest typed as +2,5 with a handicap of −2.5', async () => {

@@ -81,7 +81,7 @@ export function createTestDevice({ user = USER, course = COURSE, adapters = {} }
     AerialMap: (props) => <View testID="aerial-map" {...props} />,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     // Port 0 is not connectable, so a socket opened in a test reaches nothing.
-    appConfig: { apiUrl: 'http://127.0.0.1:0' },
+    appConfig: { apiUrl: 'http://127.0.0.1:0', hasMapsKey: true },
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn() },
     connectivity: {
       subscribe(listener) {

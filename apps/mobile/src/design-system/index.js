@@ -23,6 +23,7 @@ export * from './components/Skeleton.js';
 export * from './components/StatRow.js';
 export * from './components/StateView.js';
 export * from './components/Stepper.js';
+export * from './components/SwitchRow.js';
 export * from './components/Text.js';
 export * from './components/TextField.js';
 export * from './components/Toast.js';

@@ -1,6 +1,8 @@
 import PropTypes from 'prop-types';
 import { Column, Figure, RADII, useTheme } from '../../design-system/index.js';
 
+export const AVATAR_SIZE = 36;
+
 function getInitials(name) {
   return name
     .trim()
@@ -11,7 +13,7 @@ function getInitials(name) {
     .toUpperCase();
 }
 
-export function Avatar({ name, size = 36, isHighlighted = false }) {
+export function Avatar({ name, size = AVATAR_SIZE, isHighlighted = false }) {
   const { colors } = useTheme();
   const backgroundColor = isHighlighted ? colors.primaryMuted : colors.surfaceMuted;
 

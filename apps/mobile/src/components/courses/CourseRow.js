@@ -39,12 +39,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   badges: { marginTop: SPACING.xs },
 }));
 
-function describeCourse({ town, holeCount, par, hasMap }) {
-  return joinDetails(
-    town,
-    holeCount && `${holeCount} holes`,
-    hasMap ? `Par ${par}` : 'Scorecard only',
-  );
+function describeCourse({ town, holeCount, par }) {
+  return joinDetails(town, holeCount && `${holeCount} holes`, par && `Par ${par}`);
 }
 
 export function CourseRow({ course, onPress }) {
@@ -80,7 +76,11 @@ export function CourseRow({ course, onPress }) {
           {describeCourse(course)}
         </Text>
         <Row gap="xs" canWrap style={styles.badges}>
-          {course.hasMap && <Badge icon="map-outline" label="Map" />}
+          {course.hasMap ? (
+            <Badge icon="map-outline" label="Map" />
+          ) : (
+            <Badge icon="grid-outline" label="Scorecard only" />
+          )}
           {course.hasVideo && <Badge icon="play-outline" label="Video" />}
           {course.hasCheckin && <Badge icon="barcode-outline" label="Check-in" />}
         </Row>

@@ -1,6 +1,7 @@
 import { sumBy } from '@pipit/domain/common';
 import { HOLE_COUNTS, PARS } from '@pipit/domain/courses';
 import PropTypes from 'prop-types';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
@@ -22,6 +23,7 @@ const styles = StyleSheet.create({
   holeColumn: { width: 36 },
   parColumn: { flex: 1 },
   indexColumn: { width: 64 },
+  indexInput: { textAlign: 'center' },
 });
 
 /** Edits a draft from `useScorecardDraft`. With `hasFixedPars`, only stroke indexes can change. */
@@ -29,6 +31,8 @@ export function ScorecardEditor({
   draft: { holes, setHoleCount, changeHole },
   hasFixedPars = false,
 }) {
+  const inputsByHoleNumber = useRef({});
+
   return (
     <>
       {!hasFixedPars && (
@@ -74,6 +78,9 @@ export function ScorecardEditor({
             </Column>
             <View style={styles.indexColumn}>
               <TextField
+                ref={(input) => {
+                  inputsByHoleNumber.current[number] = input;
+                }}
                 label={`Stroke index of hole ${number}`}
                 isLabelHidden
                 value={String(strokeIndex ?? '')}
@@ -81,6 +88,10 @@ export function ScorecardEditor({
                 inputMode="numeric"
                 maxLength={2}
                 selectTextOnFocus
+                enterKeyHint={number < holes.length ? 'next' : 'done'}
+                submitBehavior={number < holes.length ? 'submit' : 'blurAndSubmit'}
+                style={styles.indexInput}
+                onSubmitEditing={() => inputsByHoleNumber.current[number + 1]?.focus()}
                 onChangeText={(text) =>
                   changeHole(number, { strokeIndex: Number.parseInt(text, 10) || null })
                 }

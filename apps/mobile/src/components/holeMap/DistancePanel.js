@@ -10,13 +10,16 @@ import { ElevationChange } from './ElevationChange.js';
 import { HazardList } from './HazardList.js';
 import { useMapStyles } from './mapStyles.js';
 
+const FIGURE_SIZES = { edge: 28, center: 68, adjusted: 32, hazard: 22 };
+const COMPACT_FIGURE_SIZES = { edge: 24, center: 54, adjusted: 26, hazard: 19 };
+
 function PanelLabel(props) {
   return (
     <Text variant="supporting" color="onHeroSecondary" maxFontSizeMultiplier={1.3} {...props} />
   );
 }
 
-function EdgeDistance({ label, distanceM, units }) {
+function EdgeDistance({ label, distanceM, units, size }) {
   return (
     <Row
       gap="sm"
@@ -25,7 +28,7 @@ function EdgeDistance({ label, distanceM, units }) {
       aria-label={`${label} ${formatDistance(distanceM, units)}`}
     >
       <PanelLabel>{label}</PanelLabel>
-      <Figure size={28} color="onHero">
+      <Figure size={size} color="onHero">
         {convertDistance(distanceM, units)}
       </Figure>
     </Row>
@@ -36,10 +39,12 @@ EdgeDistance.propTypes = {
   label: PropTypes.string.isRequired,
   distanceM: PropTypes.number.isRequired,
   units: PropTypes.string.isRequired,
+  size: PropTypes.number.isRequired,
 };
 
 /** Distances to the green, and below them the reach and carry of the hazards ahead. */
-export function DistancePanel({ layout }) {
+export function DistancePanel({ layout, isCompact }) {
+  const sizes = isCompact ? COMPACT_FIGURE_SIZES : FIGURE_SIZES;
   const styles = useMapStyles();
   const { origin, isFromTee, isDimmed, units, adviseShot } = useCaddie(layout);
   const { frontM, centerM, backM } = calculateGreenDistances(layout.hole, origin);
@@ -54,14 +59,14 @@ export function DistancePanel({ layout }) {
               From the tee
             </Text>
           )}
-          <EdgeDistance label="Back" distanceM={backM} units={units} />
+          <EdgeDistance label="Back" distanceM={backM} units={units} size={sizes.edge} />
           <View accessible aria-label={`Center ${formatDistance(centerM, units)}`}>
-            <Figure size={68} color="onHero">
+            <Figure size={sizes.center} color="onHero">
               {convertDistance(centerM, units)}
             </Figure>
             <PanelLabel>{`Center · ${units}`}</PanelLabel>
           </View>
-          <EdgeDistance label="Front" distanceM={frontM} units={units} />
+          <EdgeDistance label="Front" distanceM={frontM} units={units} size={sizes.edge} />
           <View style={styles.divider} />
           {adjustedDistanceM === null ? (
             <Text variant="caption" color="onHeroSecondary">
@@ -72,7 +77,7 @@ export function DistancePanel({ layout }) {
               <PanelLabel>Plays like</PanelLabel>
               <Row gap="sm" justify="space-between">
                 <Figure
-                  size={32}
+                  size={sizes.adjusted}
                   color="accent"
                   aria-label={`Plays like ${formatDistance(adjustedDistanceM, units)}`}
                 >
@@ -92,6 +97,7 @@ export function DistancePanel({ layout }) {
       <HazardList
         hazards={measureHazardsAhead(layout.hazards, layout.lineOfPlay, origin)}
         units={units}
+        figureSize={sizes.hazard}
         isDimmed={isDimmed}
       />
     </Column>
@@ -100,4 +106,5 @@ export function DistancePanel({ layout }) {
 
 DistancePanel.propTypes = {
   layout: holeLayoutPropType.isRequired,
+  isCompact: PropTypes.bool.isRequired,
 };

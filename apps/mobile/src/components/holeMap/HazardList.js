@@ -9,18 +9,21 @@ const MAX_HAZARD_COUNT = 3;
 const HAZARD_LABELS = { bunker: 'Bunker', water: 'Water' };
 
 const styles = StyleSheet.create({
-  // A hazard that does not fit wraps into a second column, which is clipped away.
+  // A hazard that does not fit wraps into a second column, which is clipped away. A column's
+  // first child never wraps, so an empty view takes that position.
   list: { position: 'absolute', inset: 0, flexWrap: 'wrap', overflow: 'hidden' },
+  firstChild: { width: '100%', marginBottom: -SPACING.xs },
   hazard: { width: '100%', paddingVertical: SPACING.xs + 2 },
 });
 
 /** The reach and carry of as many of the nearest `hazards` as fit in the free height. */
-export function HazardList({ hazards, units, isDimmed }) {
+export function HazardList({ hazards, units, figureSize, isDimmed }) {
   const mapStyles = useMapStyles();
 
   return (
     <Column isFlexible style={mapStyles.passThrough}>
       <Column gap="xs" style={[styles.list, mapStyles.passThrough]}>
+        <View style={styles.firstChild} />
         {hazards.slice(0, MAX_HAZARD_COUNT).map(({ id, type, side, reachM, carryM }) => (
           <View
             key={id}
@@ -35,7 +38,7 @@ export function HazardList({ hazards, units, isDimmed }) {
               numberOfLines={1}
             >{`${HAZARD_LABELS[type]} ${side}`}</Text>
             <Figure
-              size={22}
+              size={figureSize}
               color="onHero"
               style={isDimmed && mapStyles.dimmed}
             >{`${convertDistance(reachM, units)} – ${convertDistance(carryM, units)}`}</Figure>
@@ -51,5 +54,6 @@ HazardList.propTypes = {
     PropTypes.shape({ reachM: PropTypes.number, carryM: PropTypes.number }),
   ).isRequired,
   units: PropTypes.string.isRequired,
+  figureSize: PropTypes.number.isRequired,
   isDimmed: PropTypes.bool.isRequired,
 };

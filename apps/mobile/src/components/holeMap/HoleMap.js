@@ -17,7 +17,8 @@ import { MapNotice } from './MapNotice.js';
 import { PANEL_WIDTH, TOP_BAR_HEIGHT, useMapStyles } from './mapStyles.js';
 import { TargetOverlay } from './TargetOverlay.js';
 
-const NOTICE_HEIGHT = 56;
+const NOTICE_HEIGHT = 68;
+const MAX_COMPACT_HEIGHT = 620;
 
 // Google's logo and copyright line occupy the bottom 40 points, so nothing opaque goes there.
 const styles = StyleSheet.create({
@@ -58,7 +59,11 @@ export function HoleMap({ round, course, size }) {
         style={[styles.panels, mapStyles.passThrough, { top: contentTop }]}
       >
         <Column gap="sm" justify="space-between" style={mapStyles.passThrough}>
-          {isLocationDenied ? <LocationOffPanel /> : <DistancePanel layout={layout} />}
+          {isLocationDenied ? (
+            <LocationOffPanel />
+          ) : (
+            <DistancePanel layout={layout} isCompact={size.height <= MAX_COMPACT_HEIGHT} />
+          )}
           <Row gap="sm" style={mapStyles.passThrough}>
             <Button
               label={isGreenView ? 'Show the hole' : 'Zoom to the green'}
@@ -68,14 +73,17 @@ export function HoleMap({ round, course, size }) {
               style={mapStyles.control}
               onPress={() => setIsGreenView(!isGreenView)}
             />
-            <Button
-              label={imagery.isShown ? 'Show the drawn hole' : 'Show the aerial image'}
-              icon={imagery.isShown ? 'map-outline' : 'earth-outline'}
-              variant="heroPlain"
-              isIconOnly
-              style={mapStyles.control}
-              onPress={imagery.toggleImagery}
-            />
+            {imagery.isAvailable && (
+              <Button
+                label={imagery.isShown ? 'Show the drawn hole' : 'Show the aerial image'}
+                icon={imagery.isShown ? 'map-outline' : 'earth-outline'}
+                variant="heroPlain"
+                isIconOnly
+                style={mapStyles.control}
+                isLoading={imagery.isPending}
+                onPress={imagery.toggleImagery}
+              />
+            )}
           </Row>
         </Column>
         <Column isFlexible style={mapStyles.passThrough}>

@@ -7,7 +7,7 @@ export function LocationOffPanel() {
   const { systemSettings } = usePlatform();
 
   return (
-    <Column gap="sm" style={[styles.panel, { width: 152 }]}>
+    <Column gap="sm" style={[styles.panel, { width: 172 }]}>
       <Icon name="location-outline" size={28} color="accent" />
       <Text variant="heading" color="onHero" maxFontSizeMultiplier={1.3}>
         Location is off

@@ -10,6 +10,7 @@ import { buildLinePath } from '../../utils/svgPaths.js';
 import { cameraPropType, holeLayoutPropType } from '../propTypes.js';
 import { DistanceTag } from './DistanceTag.js';
 import { PlayerDot, StartDot } from './MapDots.js';
+import { PANEL_WIDTH } from './mapStyles.js';
 
 const MIN_TAG_SPACING = 62;
 const { white, orange } = BRAND_COLORS;
@@ -19,8 +20,9 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.6 },
 });
 
-function findMidpoint(a, b) {
-  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+/** Returns the midpoint of a leg, moved clear of the distance panel. */
+function findTagAnchor(from, to) {
+  return { x: Math.max((from.x + to.x) / 2, PANEL_WIDTH), y: (from.y + to.y) / 2 };
 }
 
 /** The player dot, the draggable target, and the lines and distances between them and the green. */
@@ -31,8 +33,9 @@ export function TargetOverlay({ layout, camera }) {
   const [originXy, targetXy, greenXy] = [caddie.origin, target, greenCenter].map(
     createScreenProjection(camera).projectPoint,
   );
-  const approachAnchor = findMidpoint(targetXy, greenXy);
-  const shotAnchor = findMidpoint(originXy, targetXy);
+  const approachAnchor = findTagAnchor(targetXy, greenXy);
+  const shotAnchor = findTagAnchor(originXy, targetXy);
+  const hasTags = target !== greenCenter && targetXy.y <= camera.height;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -63,7 +66,7 @@ export function TargetOverlay({ layout, camera }) {
             <Circle testID="target" cx={targetXy.x} cy={targetXy.y} r={4} fill={orange} />
             {caddie.isFromTee ? <StartDot {...originXy} /> : <PlayerDot {...originXy} />}
           </Svg>
-          {target !== greenCenter && (
+          {hasTags && (
             <ThemeContext value={THEMES.light}>
               <DistanceTag
                 label="Target to green"

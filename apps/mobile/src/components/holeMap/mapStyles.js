@@ -1,7 +1,7 @@
 import { createStyleHook, RADII, SPACING } from '../../design-system/index.js';
 
 export const PANEL_WIDTH = 128;
-export const TOP_BAR_HEIGHT = 56;
+export const TOP_BAR_HEIGHT = 62;
 
 export const useMapStyles = createStyleHook(({ colors }) => ({
   control: { backgroundColor: colors.mapPanel, borderRadius: RADII.card },

@@ -6,7 +6,7 @@ const BOOKINGS = {
   route: 'Bookings',
   icon: 'calendar-outline',
   title: 'Your tee times',
-  subtitle: 'Have your next round set up for you',
+  subtitle: 'Get your next round set up',
 };
 const MEASURE = {
   route: 'ShotMeasure',

@@ -7,10 +7,10 @@ import {
 import { nanoid } from 'nanoid';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { Field, ListGroup, ListRow } from '../../design-system/index.js';
+import { Column, Field, Icon, ListGroup, ListRow } from '../../design-system/index.js';
 import { useUser } from '../../hooks/useUser.js';
 import { formatHandicap } from '../../utils/handicapText.js';
-import { Avatar } from '../common/Avatar.js';
+import { Avatar, AVATAR_SIZE } from '../common/Avatar.js';
 import { coursePropType, guestPropType, roundPropType } from '../propTypes.js';
 import { GuestSheet } from './GuestSheet.js';
 import { HandicapSheet } from './HandicapSheet.js';
@@ -76,7 +76,11 @@ export function PlayerPicker({ course, setup, pastGuests, onChangeGuests }) {
         ))}
         {guests.length < MAX_GUEST_COUNT && (
           <ListRow
-            icon="person-add-outline"
+            leading={
+              <Column align="center" style={{ width: AVATAR_SIZE }}>
+                <Icon name="person-add-outline" size={24} color="primary" />
+              </Column>
+            }
             title="Add a guest"
             onPress={() => setEditedGuestId(nanoid())}
           />

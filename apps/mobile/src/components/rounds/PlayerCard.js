@@ -15,10 +15,12 @@ export function PlayerCard({ round, player: { guestId, name, card }, onSelectHol
     ...(totals.putts === null ? [] : ['putts']),
   ];
   const formatResult = describeFormatResult(totals, round.scoringFormat);
+  const hasNetTotal =
+    round.scoringFormat !== 'stableford' && playingHandicap !== null && totals.netStrokes !== null;
   const subtitle = joinDetails(
     guestId && 'Guest',
     playingHandicap !== null && `Plays off ${formatHandicap(playingHandicap)}`,
-    playingHandicap !== null && totals.netStrokes !== null && `Net ${totals.netStrokes}`,
+    hasNetTotal && `Net ${totals.netStrokes}`,
     totals.playedHoleCount < holes.length && `${totals.playedHoleCount} of ${holes.length} holes`,
   );
   const result = totals.strokes !== null && (

@@ -1,8 +1,10 @@
 import { formatToPar } from '@pipit/domain/rounds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { View } from 'react-native';
 import {
   Badge,
   Column,
+  createStyleHook,
   Figure,
   Row,
   SPACING,
@@ -21,6 +23,27 @@ const TITLE_LETTER_WIDTH = 21;
 const MIN_PLAYING_MINUTES = 20;
 const MAX_PLAYING_MINUTES = 10 * 60;
 
+const useStyles = createStyleHook(({ colors }) => ({
+  // The hero continues the header across the padding of the screen's content.
+  hero: {
+    marginTop: -SPACING.lg,
+    marginHorizontal: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    backgroundColor: colors.hero,
+  },
+  // Fills the gap that opens below the header when iOS bounces at the top.
+  overscroll: {
+    position: 'absolute',
+    top: -600,
+    left: 0,
+    right: 0,
+    height: 600,
+    backgroundColor: colors.hero,
+  },
+  badges: { marginTop: SPACING.xs },
+}));
+
 /** Returns "4 h 12 min", or null for a round that was typed in afterwards or finished on a later day. */
 function formatPlayingTime({ startedAt, finishedAt }) {
   const minuteCount = differenceInMinutes(finishedAt ?? startedAt, startedAt);
@@ -33,6 +56,7 @@ function formatPlayingTime({ startedAt, finishedAt }) {
 }
 
 export function SummaryHero({ round, card: { totals } }) {
+  const styles = useStyles();
   const history = useRoundHistory();
   const comparableRounds = (history.data ?? []).filter(
     (other) =>
@@ -49,29 +73,15 @@ export function SummaryHero({ round, card: { totals } }) {
     comparableRounds.every((other) => totals.strokes < other.strokes);
 
   return (
-    <Column gap="xs" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg }}>
+    <Column gap="xs" style={styles.hero}>
+      <View style={styles.overscroll} />
       <Row gap="md" align="flex-end" justify="space-between" canWrap>
         <Column
-          gap="sm"
-          align="flex-start"
           style={{
             flexGrow: 1,
             flexBasis: isLongName ? 210 : longestWordLength * TITLE_LETTER_WIDTH,
           }}
         >
-          {isBest && (
-            <Badge
-              tone="hero"
-              icon="ribbon-outline"
-              label={history.hasNextPage ? 'Your recent best here' : 'Your best here'}
-            />
-          )}
-          {round.status === 'abandoned' && (
-            <Badge
-              tone="hero"
-              label={`Abandoned after ${totals.playedHoleCount} of ${round.holeCount}`}
-            />
-          )}
           <Text
             variant={isLongName ? 'heading' : 'title'}
             color="onHero"
@@ -99,14 +109,23 @@ export function SummaryHero({ round, card: { totals } }) {
           </Row>
         )}
       </Row>
-      <Row gap="xs" justify="space-between" canWrap>
-        <Text variant="supporting" color="onHeroSecondary">
-          {joinDetails(
-            formatDay(round.startedAt),
-            `${round.teeSet} tees`,
-            formatPlayingTime(round),
-          )}
-        </Text>
+      <Text variant="supporting" color="onHeroSecondary">
+        {joinDetails(formatDay(round.startedAt), `${round.teeSet} tees`, formatPlayingTime(round))}
+      </Text>
+      <Row gap="xs" canWrap style={styles.badges}>
+        {isBest && (
+          <Badge
+            tone="hero"
+            icon="ribbon-outline"
+            label={history.hasNextPage ? 'Your recent best here' : 'Your best here'}
+          />
+        )}
+        {round.status === 'abandoned' && (
+          <Badge
+            tone="hero"
+            label={`Abandoned after ${totals.playedHoleCount} of ${round.holeCount}`}
+          />
+        )}
         <ThemeContext value={THEMES.dark}>
           <SyncBadge groupId={round.id} />
         </ThemeContext>

@@ -44,7 +44,7 @@ export function CountKeypad({
   });
   const otherKey = {
     label: `Other number of ${noun}s`,
-    ...(hasUnusualValue ? { figure: value } : { icon: 'ellipsis-horizontal' }),
+    figure: hasUnusualValue ? value : '···',
     caption: getCaption && 'Other',
     isSelected: hasUnusualValue,
     onPress: () => setIsSheetOpen(true),

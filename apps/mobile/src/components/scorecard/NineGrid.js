@@ -32,7 +32,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   currentNumber: { backgroundColor: colors.primary },
   strokes: { height: 38 },
   labelCell: { alignItems: 'flex-start', paddingLeft: SPACING.sm, paddingRight: 2 },
-  totalCell: { width: 34 },
+  totalCell: { minWidth: 36, paddingLeft: 2, paddingRight: 6 },
   dots: { position: 'absolute', top: 0 },
 }));
 

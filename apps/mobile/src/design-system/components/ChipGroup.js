@@ -8,13 +8,13 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const useStyles = createStyleHook(({ colors, borderWidth }) => ({
-  group: { columnGap: SPACING.sm },
+  group: { columnGap: 6 },
   touchArea: { paddingVertical: SPACING.xs, maxWidth: '100%' },
   chip: {
     minHeight: 40,
     minWidth: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     borderWidth,
     borderColor: colors.border,

@@ -1,7 +1,5 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, Switch, View } from 'react-native';
-import { BRAND_COLORS } from '../themes.js';
-import { useTheme } from '../theming.js';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../tokens.js';
 import { Icon } from './Icon.js';
 import { Column } from './Layout.js';
@@ -69,26 +67,4 @@ ListRow.propTypes = {
   isDestructive: PropTypes.bool,
   onPress: PropTypes.func,
   children: PropTypes.node,
-};
-
-export function SwitchRow({ title, isOn, isDisabled = false, onChange, ...props }) {
-  const { colors } = useTheme();
-  const control = (
-    <Switch
-      aria-label={title}
-      value={isOn}
-      disabled={isDisabled}
-      trackColor={{ false: colors.inputBorder, true: colors.primary }}
-      thumbColor={BRAND_COLORS.white}
-      onValueChange={onChange}
-    />
-  );
-  return <ListRow title={title} trailing={control} {...props} />;
-}
-
-SwitchRow.propTypes = {
-  title: PropTypes.string.isRequired,
-  isOn: PropTypes.bool.isRequired,
-  isDisabled: PropTypes.bool,
-  onChange: PropTypes.func.isRequired,
 };

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
-import { useTheme } from '../theming.js';
+import { stylePropType, useTheme } from '../theming.js';
 import { Button } from './Button.js';
 import { Field, useFieldStyles } from './Field.js';
 import { Icon } from './Icon.js';
@@ -15,6 +15,7 @@ export function TextField({
   icon,
   isLabelHidden = false,
   isPassword = false,
+  style,
   onBlur,
   ...props
 }) {
@@ -44,7 +45,7 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.textSecondary}
-          style={styles.input}
+          style={[styles.input, style]}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           {...passwordProps}
@@ -72,6 +73,7 @@ TextField.propTypes = {
   icon: PropTypes.string,
   isLabelHidden: PropTypes.bool,
   isPassword: PropTypes.bool,
+  style: stylePropType,
   onBlur: PropTypes.func,
 };
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { usePlatform } from '../../context/PlatformContext.js';
 import { useIsOnline } from '../useIsOnline.js';
 import { useStoredValue } from '../useStoredValue.js';
 
@@ -7,6 +8,7 @@ import { useStoredValue } from '../useStoredValue.js';
  * failed, so offline the image shows only after the player asks for it, in case it is cached.
  */
 export function useImagery() {
+  const { hasMapsKey } = usePlatform().appConfig;
   const isOnline = useIsOnline();
   const [isRequested, setIsRequested] = useStoredValue('prefersImagery', true);
   const [loadResult, setLoadResult] = useState(null);
@@ -15,8 +17,10 @@ export function useImagery() {
     isRequested && loadResult !== null && (loadResult.wasOnline || acceptsCachedTiles);
 
   return {
+    isAvailable: Boolean(hasMapsKey),
     isRequested,
     isShown,
+    isPending: acceptsCachedTiles && isRequested && !isShown,
     handleLoaded: () =>
       setLoadResult((previous) => (previous?.wasOnline ? previous : { wasOnline: isOnline })),
 

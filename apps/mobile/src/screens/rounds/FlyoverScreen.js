@@ -61,7 +61,7 @@ export function FlyoverScreen() {
     <ThemeContext value={THEMES.dark}>
       <Screen
         header={<Header title={title} />}
-        footer={!hasFailed && controls}
+        footer={status === 'ready' && controls}
         isScrollable={false}
       >
         {hasFailed && (

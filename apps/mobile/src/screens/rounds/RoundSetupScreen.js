@@ -116,7 +116,7 @@ function RoundSetupForm({ course, eventId, onEditScorecard }) {
             subtitle={
               event?.requiresCompetitionMode
                 ? 'Required by this event'
-                : 'Hides elevation and club advice, as the Rules of Golf require'
+                : "Hides elevation and club advice, which the Rules of Golf don't allow"
             }
             isOn={setup.isCompetitionMode}
             isDisabled={event?.requiresCompetitionMode}

@@ -57,16 +57,11 @@ function RoundSummary({ round }) {
     />
   ));
   const header = (
-    <>
-      <Header
-        title={TITLE}
-        isHero
-        action={
-          <Button label="Edit" variant="heroPlain" onPress={() => editHole(round.startHole)} />
-        }
-      />
-      <SummaryHero round={round} card={card} />
-    </>
+    <Header
+      title={TITLE}
+      isHero
+      action={<Button label="Edit" variant="heroPlain" onPress={() => editHole(round.startHole)} />}
+    />
   );
   const footer = (round.eventId || round.status === 'finished') && (
     <>
@@ -74,6 +69,7 @@ function RoundSummary({ round }) {
         <Button
           label="Leaderboard"
           variant="secondary"
+          isFlexible={round.status !== 'finished'}
           onPress={() => navigation.navigate('EventDetail', { eventId: round.eventId })}
         />
       )}
@@ -90,6 +86,7 @@ function RoundSummary({ round }) {
 
   return (
     <Screen header={header} hasHeroHeader footer={footer} contentStyle={{ gap: SPACING.md }}>
+      <SummaryHero round={round} card={card} />
       <SyncNotices />
       <Card>
         <StatRow stats={stats} />
