@@ -1,7 +1,12 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 import bcrypt from 'bcrypt';
+import pLimit from 'p-limit';
 
 const BCRYPT_COST = 11;
+
+// bcrypt shares Node's four pool threads with files and new database connections, which a burst of
+// sign-ins would otherwise block until they time out.
+const enqueueHashing = pLimit(3);
 
 /** Returns 256 random bits as URL-safe text. */
 export function generateToken() {
@@ -22,7 +27,7 @@ function digestPassword(password) {
 }
 
 export function hashPassword(password) {
-  return bcrypt.hash(digestPassword(password), BCRYPT_COST);
+  return enqueueHashing(() => bcrypt.hash(digestPassword(password), BCRYPT_COST));
 }
 
 /** Returns whether `password` matches. A null `passwordHash` takes the same time and never does. */
@@ -31,5 +36,5 @@ export async function verifyPassword(password, passwordHash) {
     await hashPassword(password);
     return false;
   }
-  return bcrypt.compare(digestPassword(password), passwordHash);
+  return enqueueHashing(() => bcrypt.compare(digestPassword(password), passwordHash));
 }

@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { PHOTO_CARD_LIMITS } from '@pipit/domain/photoCards';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { TooLargeError, ValidationError } from '../lib/errors.js';
 
@@ -15,7 +16,8 @@ const JPEG_OPTIONS = { quality: 92, chromaSubsampling: '4:4:4' };
 // No upload is read twice, and the cache would keep decoded images in memory.
 sharp.cache(false);
 
-let progressiveQueue = Promise.resolve();
+// A progressive image is decoded whole, which can take 400 MB, so those run one at a time.
+const enqueueProgressiveImage = pLimit(1);
 
 function throwUnreadableImageError() {
   throw new ValidationError({ image: ['must be a complete JPEG or PNG file'] }, 'UNREADABLE_IMAGE');
@@ -39,13 +41,6 @@ function encodeJpeg(image) {
     .catch(throwUnreadableImageError);
 }
 
-/** A progressive image is decoded whole, which can take 400 MB, so those run one at a time. */
-function enqueueProgressiveImage(image) {
-  const encodingPromise = progressiveQueue.then(() => encodeJpeg(image));
-  progressiveQueue = Promise.allSettled([encodingPromise]);
-  return encodingPromise;
-}
-
 /** Resolves to the image at `filePath` as an upright JPEG without metadata. */
 export async function encodeCardImage(filePath) {
   await assertImageSignature(filePath);
@@ -59,7 +54,7 @@ export async function encodeCardImage(filePath) {
     ).attachField('image');
   }
 
-  return isProgressive ? enqueueProgressiveImage(image) : encodeJpeg(image);
+  return isProgressive ? enqueueProgressiveImage(() => encodeJpeg(image)) : encodeJpeg(image);
 }
 
 /** Writes `image` durably to `mediaPath`, or else leaves no file there. */
