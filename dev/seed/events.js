@@ -15,17 +15,23 @@ import {
 } from './eventPlayers.js';
 
 const TURN_INTERVAL_MS = 5000;
-const CHAT_LIKELIHOOD_PERCENT = 12;
+const TURNS_PER_MESSAGE = 9;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const CHAT_LINES = [
+const OPENING_CHAT_LINES = [
   'Morning all. Greens are quick today.',
   'Pin on 13 is right at the back. Take one more club.',
   'Found a ball in the left rough on 7, if anyone is missing one.',
+];
+const LIVE_CHAT_LINES = [
   'The wind has turned. The last three play long.',
   'Halfway hut is open.',
   'Just holed one from the fringe!',
   'Table booked for 1:30.',
+  'Has anyone picked up a wedge by the 9th green?',
+  'Got it. I will leave it at the pro shop.',
+  'Nearest the pin on 16 is four feet so far.',
+  'Two in the lake on the same hole. Do not ask.',
 ];
 
 /** Returns the local YYYY-MM-DD date that is `dayOffset` days from today. */
@@ -72,7 +78,7 @@ async function seedLiveEvent(context) {
       const round = await startSampleRound(dependencies, event, player);
       await playSampleHoles(dependencies, chance, round, 9 - Math.floor(index / 3));
     }
-    for (const [index, text] of CHAT_LINES.slice(0, 3).entries()) {
+    for (const [index, text] of OPENING_CHAT_LINES.entries()) {
       await sendMessage(dependencies, players[index].id, event.id, { text });
     }
   }
@@ -114,7 +120,7 @@ async function seedClosedEvent(context) {
 }
 
 /** Has one sample player score a hole. One who has finished starts again, so play never ends. */
-async function playTurn({ dependencies, chance, players }, eventId) {
+async function playTurn({ dependencies, chance, players }, eventId, turnNumber) {
   const { database } = dependencies;
   const player = chance.pickone(players);
   const event = await findMemberEvent(database, player.id, eventId);
@@ -129,8 +135,9 @@ async function playTurn({ dependencies, chance, players }, eventId) {
     round = await startSampleRound(dependencies, event, player);
   }
   await playSampleHoles(dependencies, chance, round, 1);
-  if (chance.bool({ likelihood: CHAT_LIKELIHOOD_PERCENT })) {
-    await sendMessage(dependencies, player.id, eventId, { text: chance.pickone(CHAT_LINES) });
+  if (turnNumber % TURNS_PER_MESSAGE === 0) {
+    const text = LIVE_CHAT_LINES[(turnNumber / TURNS_PER_MESSAGE) % LIVE_CHAT_LINES.length];
+    await sendMessage(dependencies, player.id, eventId, { text });
   }
 }
 
@@ -148,8 +155,8 @@ async function runSampleEvents(dependencies, samples, signal) {
   await seedUpcomingEvent(context);
   await seedClosedEvent(context);
 
-  while (!signal.aborted) {
-    await playTurn(context, liveEvent.id).catch((error) =>
+  for (let turnNumber = 1; !signal.aborted; turnNumber += 1) {
+    await playTurn(context, liveEvent.id, turnNumber).catch((error) =>
       dependencies.logger.warn({ error }, 'Sample event turn failed'),
     );
     await delay(TURN_INTERVAL_MS, undefined, { signal }).catch(() => {});
