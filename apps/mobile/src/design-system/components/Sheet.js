@@ -38,11 +38,7 @@ export function Sheet({ title, onClose, children }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Pressable
-          accessible={false}
-          style={[StyleSheet.absoluteFill, { opacity: 0 }]}
-          onPress={onClose}
-        />
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={styles.sheet}>
           <Row align="flex-start" style={styles.header}>
             <Text variant="heading" role="heading" style={styles.title}>
