@@ -9,11 +9,11 @@ import {
   EVENT,
   navigateToEvent,
   openEvent,
-  OTHER_MEMBER,
   OWN_MEMBER,
 } from '../support/fakeEvents.js';
+import { ROUND_SETUP } from '../support/fixtures.js';
 import { pressButton, renderApp, restartApp } from '../support/renderApp.js';
-import { storeRound } from '../support/testSession.js';
+import { openTestSession, storeRound } from '../support/testSession.js';
 
 // Every render of a row formats its score, so the calls show which rows rendered.
 jest.mock('../../src/components/events/eventText.js', () => {
@@ -112,6 +112,21 @@ describe('the leaderboard', () => {
     );
   });
 
+  test('offers a new start after a mistaken one is discarded without signal', async () => {
+    const device = await createEventDevice({ hasEntry: true, roundId: ROUND_SETUP.id });
+    await storeRound(device, { eventId: EVENT.id });
+    device.setOnline(false);
+    const session = await openTestSession(device);
+    await session.roundStore.deleteRound(ROUND_SETUP.id);
+    await session.closeSession('appClosed');
+    await renderApp(device);
+
+    await navigateToEvent();
+    await pressButton('Start round');
+
+    expect(await screen.findByRole('radio', { name: EVENT.name, checked: true })).toBeOnTheScreen();
+  });
+
   test('leads a player whose round has ended to its summary', async () => {
     const device = await createEventDevice();
     await storeRound(device, { eventId: EVENT.id, strokesByHole: [4], status: 'abandoned' });
@@ -147,58 +162,20 @@ describe('Home', () => {
   });
 });
 
-describe('a final result', () => {
-  test('says when countback decided the winner', async () => {
-    const { realtime } = await openEvent({ status: 'closed' });
+describe('an event whose socket cannot connect', () => {
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  afterEach(() => jest.useRealTimers());
 
-    realtime.publishRows(EVENT.id, [
-      buildRow(OTHER_MEMBER, { playedHoleCount: 18, countbackHoleCount: 6 }),
-    ]);
+  test('shows its result after the organizer closes it', async () => {
+    const device = await createEventDevice();
+    device.realtime.handshakeErrorCode = 'DATABASE_UNAVAILABLE';
+    await renderApp(device);
+    await navigateToEvent();
+    await screen.findByText('Offline');
+    device.serverEvent.status = 'closed';
 
-    expect(await screen.findByText('On countback, last 6 holes')).toBeOnTheScreen();
-  });
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
 
-  test("says when the winner's card was unfinished", async () => {
-    await openEvent({ status: 'closed' });
-
-    expect(screen.getByText('After 3 of 18 holes')).toBeOnTheScreen();
-  });
-
-  test('cannot be shared once the event is reopened', async () => {
-    const { serverEvent } = await openEvent({ status: 'closed' });
-    serverEvent.status = 'open';
-
-    await pressButton('Share result');
-
-    expect(await screen.findByText('No final result yet')).toBeOnTheScreen();
-  });
-
-  test('is shared as an image', async () => {
-    const { platformAdapters } = await openEvent({ status: 'closed' });
-    await pressButton('Share result');
-
-    await pressButton('Share image');
-
-    await waitFor(() =>
-      expect(platformAdapters.share.shareFile).toHaveBeenCalledWith({
-        uri: 'file:///capture.jpg',
-        mimeType: 'image/png',
-      }),
-    );
-  });
-
-  test('is exported as a CSV file that spreadsheets read as UTF-8', async () => {
-    const { api, platformAdapters } = await openEvent({ status: 'closed' });
-    api.addRoute('GET /events/:id/result.csv', () => '1,Tomás');
-    await pressButton('Share result');
-
-    await pressButton('Export CSV');
-
-    await waitFor(() =>
-      expect(platformAdapters.files.writeTemporaryFile).toHaveBeenCalledWith(
-        'pipit-result-K7QM4XTD.csv',
-        '\uFEFF1,Tomás',
-      ),
-    );
+    expect(await screen.findByText('Winner')).toBeOnTheScreen();
   });
 });

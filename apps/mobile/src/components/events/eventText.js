@@ -5,6 +5,13 @@ import { joinDetails, SCORING_FORMAT_LABELS } from '../../utils/format.js';
 /** The heading of the leaderboard's score column in each scoring format. */
 export const SCORE_LABELS = { stroke: 'To par', net: 'Net', stableford: 'Points' };
 
+const MAX_TITLE_LENGTH = 18;
+
+/** Returns the `Text` variant in which an event's name fits a hero. */
+export function getNameVariant({ name }) {
+  return name.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+}
+
 export function describeHoles({ holes }) {
   if (holes.length === 18) {
     return '18 holes';

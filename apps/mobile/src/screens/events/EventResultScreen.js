@@ -14,6 +14,7 @@ import {
   StateView,
   Text,
 } from '../../design-system/index.js';
+import { useEventConnection } from '../../hooks/events/useEventConnection.js';
 import { useEvent, useLeaderboard } from '../../hooks/events/useEventQueries.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFileExport } from '../../hooks/useFileExport.js';
@@ -27,6 +28,7 @@ export function EventResultScreen() {
   const event = useEvent(eventId).data;
   const leaderboard = useLeaderboard(eventId);
   const posterRef = useRef(null);
+  useEventConnection(eventId);
 
   const imageSharing = useAction(async () => {
     const uri = await captureRef(posterRef, { format: 'png' });
@@ -86,7 +88,7 @@ export function EventResultScreen() {
         <ResultPoster ref={posterRef} event={event} rows={leaderboard.data.rows} />
       </Card>
       <Text variant="supporting" color="textSecondary" align="center">
-        The image shows the top ten. The CSV has every card.
+        The image shows the top ten and ties. The CSV has every card.
       </Text>
     </Screen>
   );
