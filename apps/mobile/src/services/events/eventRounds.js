@@ -4,10 +4,12 @@ export function selectEventRound({ roundsById }, event) {
 }
 
 export function selectIsPlayable(roundState, event) {
+  // The stored `event` can predate the deletion of a mistaken start, which frees its entry.
+  const hasEntry = event.hasEntry && !roundState.deletedRoundIds.includes(event.roundId);
   return (
     event.status === 'open' &&
     event.role === 'player' &&
-    !event.hasEntry &&
+    !hasEntry &&
     !selectEventRound(roundState, event)
   );
 }
