@@ -134,6 +134,14 @@ describe('Linked accounts', () => {
     expect(await screen.findByRole('button', { name: 'Link Google' })).toBeOnTheScreen();
   });
 
+  test('offers no booking account on a server without a provider', async () => {
+    await openLinkedAccounts([]);
+
+    await screen.findByText('Email and password');
+
+    expect(screen.queryByText('Booking account')).toBeNull();
+  });
+
   test('does not offer to unlink the only way to sign in', async () => {
     await openLinkedAccounts([{ provider: 'google' }], SOCIAL_USER);
 

@@ -8,7 +8,7 @@ import { formatTimestamp } from '../../utils/dates.js';
 import { joinDetails } from '../../utils/format.js';
 
 /** Offers to link a partner account, or to refresh and unlink the linked one. */
-export function PartnerSection({ isRefreshing, onRefresh }) {
+export function PartnerSection({ isRefreshing = false, onRefresh }) {
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
   const { providerName, link, unlinkAccount } = usePartnerLink();
@@ -69,4 +69,4 @@ export function PartnerSection({ isRefreshing, onRefresh }) {
   );
 }
 
-PartnerSection.propTypes = { isRefreshing: PropTypes.bool.isRequired, onRefresh: PropTypes.func };
+PartnerSection.propTypes = { isRefreshing: PropTypes.bool, onRefresh: PropTypes.func };

@@ -20,7 +20,12 @@ export function NameSheet({ onClose }) {
 
   return (
     <Sheet title="Your name" onClose={onClose}>
-      <NameField control={form.control} enterKeyHint="done" onSubmitEditing={form.submitForm} />
+      <NameField
+        control={form.control}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+      />
       <ErrorBanner error={form.submitError} />
       <Button label="Save" onPress={form.submitForm} />
     </Sheet>

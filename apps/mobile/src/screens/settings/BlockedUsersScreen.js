@@ -28,7 +28,7 @@ export function BlockedUsersScreen() {
             message="Block someone from their message in an event chat, and you won't see what they write."
           />
         ) : (
-          <QueryFallback query={blocks} errorTitle="Couldn't load blocked users" />
+          <QueryFallback query={blocks} errorTitle="Can't load blocked users" />
         )}
       </Screen>
     );

@@ -1,8 +1,8 @@
 import { socialProviderSchema } from '@pipit/domain/accounts';
+import { PartnerSection } from '../../components/bookings/PartnerSection.js';
 import { ErrorBanner } from '../../components/common/ErrorBanner.js';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner.js';
 import { IdentityRow } from '../../components/settings/IdentityRow.js';
-import { NavigationRow } from '../../components/settings/NavigationRow.js';
 import {
   Header,
   Icon,
@@ -68,16 +68,7 @@ export function LinkedAccountsScreen() {
             <ListSkeleton />
           ))}
       </Section>
-      <Section title="Tee times">
-        <ListGroup>
-          <NavigationRow
-            routeName="Bookings"
-            icon="calendar-outline"
-            title="Booking account"
-            subtitle="Have your next round set up for you"
-          />
-        </ListGroup>
-      </Section>
+      <PartnerSection />
     </Screen>
   );
 }
