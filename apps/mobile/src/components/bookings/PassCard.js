@@ -2,12 +2,10 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import {
-  BRAND_COLORS,
   Card,
   Column,
   createStyleHook,
   Figure,
-  Mascot,
   RADII,
   Row,
   SPACING,
@@ -16,6 +14,7 @@ import {
 } from '../../design-system/index.js';
 import { useUser } from '../../hooks/useUser.js';
 import { formatTime } from '../../utils/dates.js';
+import { MascotBadge } from '../account/MascotBadge.js';
 import { formatShortDate } from './bookingText.js';
 import { bookingPropType } from './propTypes.js';
 
@@ -24,7 +23,6 @@ const NOTCH_SIZE = 20;
 const useStyles = createStyleHook(({ colors }) => ({
   details: { padding: SPACING.lg, paddingBottom: SPACING.xs },
   stub: { padding: SPACING.lg, paddingTop: SPACING.sm },
-  logo: { padding: SPACING.xs, backgroundColor: BRAND_COLORS.sun, borderRadius: RADII.pill },
   perforation: { marginHorizontal: -NOTCH_SIZE / 2 },
   notch: {
     width: NOTCH_SIZE,
@@ -57,9 +55,7 @@ export function PassCard({ booking, children }) {
               {booking.courseName}
             </Text>
           </Column>
-          <View style={styles.logo}>
-            <Mascot size={42} />
-          </View>
+          <MascotBadge size={40} />
         </Row>
         <Row gap="sm" justify="space-between" canWrap>
           {fields.map(({ label, value, align }) => (

@@ -1,7 +1,8 @@
 import { CHECKIN_POINTS } from '@pipit/domain/bookings';
 import PropTypes from 'prop-types';
-import { Card, Column, Figure, Mascot, Row, Text } from '../../design-system/index.js';
+import { Card, Column, Figure, Row, Text } from '../../design-system/index.js';
 import { formatCount } from '../../utils/format.js';
+import { MascotBadge } from '../account/MascotBadge.js';
 
 export function PointsHero({ balance, checkinCount }) {
   return (
@@ -18,7 +19,7 @@ export function PointsHero({ balance, checkinCount }) {
             {`From ${formatCount(checkinCount, 'check-in')}`}
           </Text>
         </Column>
-        <Mascot size={104} />
+        <MascotBadge size={80} />
       </Row>
       <Text variant="supporting" color="onHeroSecondary">
         {`Checking in earns ${CHECKIN_POINTS} points, once a day at each course.`}

@@ -15,6 +15,11 @@ import { MessageBubble } from './MessageBubble.js';
 /** Follows new messages only while the reader is within this many points of the newest. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
+const EMPTY_TEXT_BY_STATUS = {
+  open: { title: 'No messages yet', message: 'One chat for every group and the gallery.' },
+  closed: { title: 'No messages', message: 'Everyone let their golf do the talking.' },
+};
+
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.lg },
   messages: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
@@ -55,11 +60,7 @@ export function ChatTab({ event, query }) {
       </View>
       {messages.length === 0 && !hasOlderMessages ? (
         <ScrollView contentContainerStyle={styles.empty}>
-          <StateView
-            icon="chatbubbles-outline"
-            title={event.status === 'open' ? 'No messages yet' : 'No messages'}
-            message="One chat for every group and the gallery."
-          />
+          <StateView icon="chatbubbles-outline" {...EMPTY_TEXT_BY_STATUS[event.status]} />
         </ScrollView>
       ) : (
         <FlatList

@@ -14,16 +14,15 @@ import {
 } from '../../design-system/index.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useInvitation } from '../../hooks/events/useInvitation.js';
-import { formatDay, formatIsoDate } from '../../utils/dates.js';
+import { formatDate, formatDay, formatIsoDate } from '../../utils/dates.js';
 import { joinDetails } from '../../utils/format.js';
-import { describeAttendance } from './eventText.js';
+import { describeAttendance, getNameVariant } from './eventText.js';
 import { connectionPropType, eventPropType } from './propTypes.js';
 
 const STATUS_BADGES = {
   live: { label: 'Live', icon: 'radio-button-on', tone: 'success' },
   connecting: { label: 'Connecting', tone: 'neutral' },
   offline: { label: 'Offline', icon: 'cloud-offline-outline', tone: 'warning' },
-  upcoming: { label: 'Upcoming', icon: 'calendar-outline', tone: 'hero' },
   closed: { label: 'Final', icon: 'trophy-outline', tone: 'hero' },
 };
 
@@ -36,14 +35,16 @@ const styles = StyleSheet.create({
   shareButton: { marginRight: -SPACING.md },
 });
 
-function getStatus(event, connection) {
+function getBadgeProps(event, connection) {
   if (connection === 'offline') {
-    return connection;
+    return STATUS_BADGES.offline;
   }
   if (event.status === 'closed') {
-    return 'closed';
+    return STATUS_BADGES.closed;
   }
-  return event.date > formatIsoDate(Date.now()) ? 'upcoming' : connection;
+  return event.date > formatIsoDate(Date.now())
+    ? { label: formatDate(event.date, 'MMM d'), icon: 'calendar-outline', tone: 'hero' }
+    : STATUS_BADGES[connection];
 }
 
 /** The hero of an event. It shrinks to one bar on a short screen and while the keyboard is open. */
@@ -56,7 +57,7 @@ export function EventHeader({ event, connection }) {
 
   const title = (
     <Text
-      variant={isCompact || event.name.length > 18 ? 'heading' : 'title'}
+      variant={isCompact ? 'heading' : getNameVariant(event)}
       color="onHero"
       role="heading"
       numberOfLines={isCompact ? 1 : 2}
@@ -69,7 +70,7 @@ export function EventHeader({ event, connection }) {
   // A hero is dark in every theme.
   const badge = (
     <ThemeContext value={THEMES.dark}>
-      <Badge {...STATUS_BADGES[getStatus(event, connection)]} />
+      <Badge {...getBadgeProps(event, connection)} />
     </ThemeContext>
   );
   const shareButton = isOpen && (
@@ -95,7 +96,6 @@ export function EventHeader({ event, connection }) {
         />
         {title}
         {badge}
-        {shareButton}
       </Row>
     );
   }

@@ -7,11 +7,11 @@ import {
   Icon,
   ListGroup,
   ListRow,
-  Mascot,
   Row,
   Text,
 } from '../../design-system/index.js';
 import { formatDay } from '../../utils/dates.js';
+import { MascotBadge } from '../account/MascotBadge.js';
 import { eventPropType } from './propTypes.js';
 
 const ROLE_OPTIONS = [
@@ -46,7 +46,7 @@ export function EventPreview({ event, selectedRole, onSelectRole }) {
               {event.courseName}
             </Text>
           </Column>
-          <Mascot size={64} />
+          <MascotBadge size={52} />
         </Row>
       </Card>
       {event.role && (
@@ -57,7 +57,12 @@ export function EventPreview({ event, selectedRole, onSelectRole }) {
         />
       )}
       {!event.role && event.status === 'closed' && (
-        <Banner tone="error" icon="lock-closed-outline" message="Event closed" />
+        <>
+          <Banner tone="error" icon="lock-closed-outline" message="Event closed" />
+          <Text variant="supporting" color="textSecondary">
+            Its result is final. You can join only if the organizer reopens it.
+          </Text>
+        </>
       )}
       {!event.role && event.status === 'open' && (
         <Field label="Join as">

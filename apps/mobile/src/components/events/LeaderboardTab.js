@@ -11,8 +11,8 @@ import { SlidingCell } from './SlidingCell.js';
 import { TabFallback } from './TabFallback.js';
 import { WinnerCard } from './WinnerCard.js';
 
-/** The user's row is repeated above the list when its index is at least this. */
-const MIN_PINNED_INDEX = 8;
+/** The user's ranked row is repeated above the list when its index is at least this. */
+const MIN_PINNED_INDEX = 6;
 
 export function LeaderboardTab({ event }) {
   const { userId } = useSession();
@@ -23,7 +23,9 @@ export function LeaderboardTab({ event }) {
   }
 
   const { rows } = query.data;
-  const pinnedRow = rows.slice(MIN_PINNED_INDEX).find((row) => row.userId === userId);
+  const pinnedRow = rows
+    .slice(MIN_PINNED_INDEX)
+    .find((row) => row.userId === userId && row.rank !== null);
   const needsPlayers = event.status === 'open' && event.playerCount === 1;
   const renderRow = (row) => (
     <>

@@ -27,6 +27,7 @@ function describeUnfinishedCards(event, rows) {
     `${formatCount(lines.length, "card isn't", "cards aren't")} finished:`,
     ...lines.slice(0, MAX_LISTED_CARD_COUNT).map((line) => `•  ${line}`),
     ...(unlistedCount > 0 ? [`•  and ${unlistedCount} more`] : []),
+    '',
     'Each is ranked on the holes played so far.',
   ].join('\n');
 }

@@ -108,7 +108,7 @@ export function JoinEventScreen() {
         <StateView
           icon="search"
           title="Event not found"
-          message="Check the ID with the organizer. It never has 0, O, 1, I or L."
+          message="Check the ID with the organizer. It never has a zero, a one, or the letters O, I and L."
         />
       )}
       {!event && !isUnknown && <ErrorBanner error={query.error} onRetry={() => query.refetch()} />}
