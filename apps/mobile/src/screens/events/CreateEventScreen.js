@@ -33,7 +33,7 @@ const DEFAULT_VALUES = {
 };
 
 /** Returns `{ message, actionLabel }` for what `course` lacks in `scoringFormat`, or null. */
-function findScorecardGap(course, scoringFormat) {
+function findMissingCourseData(course, scoringFormat) {
   if (course?.holes.length === 0) {
     return { message: 'This course has no scorecard yet.', actionLabel: 'Add the pars' };
   }
@@ -65,7 +65,7 @@ export function CreateEventScreen() {
   });
   const { control, formState, setValue } = form;
   const values = useWatch({ control });
-  const scorecardGap = findScorecardGap(courseQuery.data, values.scoringFormat);
+  const missingCourseData = findMissingCourseData(courseQuery.data, values.scoringFormat);
   useDiscardConfirmation(formState.isDirty);
 
   useEffect(() => {
@@ -79,11 +79,11 @@ export function CreateEventScreen() {
       setValue(name, value, { shouldDirty: true }),
     );
 
-  const footer = scorecardGap ? (
+  const footer = missingCourseData ? (
     <Column gap="sm" isFlexible>
-      <Banner tone="warning" message={scorecardGap.message} />
+      <Banner tone="warning" message={missingCourseData.message} />
       <Button
-        label={scorecardGap.actionLabel}
+        label={missingCourseData.actionLabel}
         onPress={() =>
           navigation.navigate('CourseScorecard', { courseId, returnTo: 'CreateEvent' })
         }

@@ -17,7 +17,7 @@ export async function openEventServices(core) {
       'chat:refetch': chat.refetchHistory,
     },
     // A join brings the leaderboard. Whatever else changed without the socket comes over HTTP.
-    onJoinAnswered(eventId) {
+    onJoinSettled(eventId) {
       eventStore.refetchEvent(eventId);
       chat.refetchHistory({ eventId });
     },

@@ -12,7 +12,7 @@ const IDLE_DELAY_MS = 5000;
  * watching an event, and it joins the event that was watched last. `listeners` maps a server event
  * to its handler. `store` holds `{ liveEventId, hasFailed }`.
  */
-export function createSocketManager(core, { listeners, onJoinAnswered }) {
+export function createSocketManager(core, { listeners, onJoinSettled }) {
   const { token, deviceState, platformAdapters, onSessionExpired } = core;
   const store = createStore(() => ({ liveEventId: null, hasFailed: false }));
   const socket = io(platformAdapters.appConfig.apiUrl, {
@@ -26,7 +26,7 @@ export function createSocketManager(core, { listeners, onJoinAnswered }) {
   let isClosed = false;
   let syncTimer;
 
-  /** Resolves to whether the server gave a final answer. */
+  /** Resolves to whether the server accepted `eventId` or refused it permanently. */
   async function joinEvent(eventId) {
     requestedEventId = eventId;
     store.setState({ liveEventId: null });
@@ -38,13 +38,13 @@ export function createSocketManager(core, { listeners, onJoinAnswered }) {
       return true;
     }
 
-    const isAnswered = ok || error.code === 'EVENT_NOT_FOUND';
+    const isSettled = ok || error.code === 'EVENT_NOT_FOUND';
     requestedEventId = ok ? eventId : null;
-    store.setState({ liveEventId: requestedEventId, hasFailed: !isAnswered });
-    if (isAnswered) {
-      onJoinAnswered(eventId);
+    store.setState({ liveEventId: requestedEventId, hasFailed: !isSettled });
+    if (isSettled) {
+      onJoinSettled(eventId);
     }
-    return isAnswered;
+    return isSettled;
   }
 
   async function syncConnection() {

@@ -139,7 +139,7 @@ describe('permissions', () => {
     const removed = await createMember(server, event);
     await deleteMember(organizer, event, removed);
     const message = await createMessage(organizer, event);
-    Object.assign(users, { player, removed, stranger: await createUser(server) });
+    Object.assign(users, { player, removed, nonMember: await createUser(server) });
     Object.assign(params, { id: event.id, userId: organizer.id, messageId: message.id });
   });
 
@@ -153,7 +153,7 @@ describe('permissions', () => {
   });
 
   test.each(ALL_ROUTES)('%s is not found for a non-member', async (route) => {
-    expect(await getStatus(users.stranger, route)).toBe(404);
+    expect(await getStatus(users.nonMember, route)).toBe(404);
   });
 
   test.each(ALL_ROUTES)('%s is not found for a removed member', async (route) => {

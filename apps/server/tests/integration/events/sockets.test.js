@@ -154,10 +154,10 @@ describe('a member', () => {
 describe('nothing reaches', () => {
   test('a non-member who tried to join', async () => {
     const watchedEvent = await createWatchedEvent();
-    const strangerSocket = await connectSocket(server, await createUser(server));
-    await strangerSocket.emitWithAck('join', { eventId: watchedEvent.event.id });
+    const nonMemberSocket = await connectSocket(server, await createUser(server));
+    await nonMemberSocket.emitWithAck('join', { eventId: watchedEvent.event.id });
 
-    expect(await listLeakedPackets(watchedEvent, strangerSocket)).toEqual([]);
+    expect(await listLeakedPackets(watchedEvent, nonMemberSocket)).toEqual([]);
   });
 
   test('a removed member who is still connected', async () => {
@@ -209,11 +209,11 @@ describe('chat:send', () => {
   test('keeps the order of messages sent without waiting', async () => {
     const { socket } = await createWatchedEvent();
 
-    const answers = await Promise.all(
+    const acknowledgements = await Promise.all(
       ['a', 'b', 'c'].map((text) => socket.emitWithAck('chat:send', { text })),
     );
 
-    expect(answers.map(({ message }) => message.sequenceNumber)).toEqual([1, 2, 3]);
+    expect(acknowledgements.map(({ message }) => message.sequenceNumber)).toEqual([1, 2, 3]);
   });
 
   test('is refused in a closed event', async () => {
@@ -230,9 +230,12 @@ describe('chat:send', () => {
     const { socket } = await createWatchedEvent();
     const { event } = await createOrganizedEvent(server);
 
-    const answer = await socket.emitWithAck('chat:send', { eventId: event.id, text: 'Hi' });
+    const acknowledgement = await socket.emitWithAck('chat:send', {
+      eventId: event.id,
+      text: 'Hi',
+    });
 
-    expect(answer.error.code).toBe('EVENT_NOT_FOUND');
+    expect(acknowledgement.error.code).toBe('EVENT_NOT_FOUND');
   });
 });
 

@@ -1,9 +1,5 @@
 import { describe, expect, test } from 'vitest';
 import {
-  exportUserEvents,
-  removeUserFromEvents,
-} from '../../../services/events.account.service.js';
-import {
   createMember,
   createMessage,
   createOrganizedEvent,
@@ -17,10 +13,7 @@ import { setUpTestServer } from '../../support/testServer.js';
 const server = setUpTestServer();
 
 function deleteAccount(user) {
-  return server.database.runTransaction(async (transaction) => {
-    await removeUserFromEvents(transaction, user.id);
-    await transaction.queryRows('DELETE FROM users WHERE id = $1', [user.id]);
-  });
+  return user.api.delete('/me').send({ password: user.password }).expect(200);
 }
 
 describe('deleting an account', () => {
@@ -97,7 +90,7 @@ describe('deleting an account', () => {
   });
 });
 
-describe('exportUserEvents', () => {
+describe('GET /me/export', () => {
   test("returns the user's own memberships, messages and blocks", async () => {
     const { organizer, event } = await createOrganizedEvent(server);
     const spectator = await createMember(server, event, { role: 'gallery' });
@@ -105,7 +98,7 @@ describe('exportUserEvents', () => {
     await createMessage(spectator, event, 'Thanks');
     await spectator.api.put(`/blocks/${organizer.id}`).expect(204);
 
-    expect(await exportUserEvents(server.database, spectator.id)).toMatchObject({
+    expect((await spectator.api.get('/me/export')).body).toMatchObject({
       memberships: [{ eventId: event.id, role: 'gallery', isOrganizer: false }],
       messages: [{ text: 'Thanks' }],
       blocks: [{ id: organizer.id, displayName: organizer.displayName }],
