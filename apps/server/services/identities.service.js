@@ -119,3 +119,16 @@ export async function unlinkIdentity(dependencies, userId, provider) {
   });
   await revokeAppleAuthorization(dependencies, appleAuthorization);
 }
+
+/**
+ * Unlinks the identities of `userId` whose verified email is not `email`. Returns the Apple
+ * authorization to revoke after the commit, or null.
+ */
+export async function unlinkIdentitiesWithOtherEmail(transaction, userId, email) {
+  const identities = await transaction.queryRows(
+    `DELETE FROM social_identities WHERE user_id = $1 AND email IS DISTINCT FROM $2
+     RETURNING provider, apple_authorization AS "appleAuthorization"`,
+    [userId, email],
+  );
+  return identities.find(({ provider }) => provider === 'apple')?.appleAuthorization ?? null;
+}

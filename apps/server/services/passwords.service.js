@@ -3,6 +3,8 @@ import { ConflictError, ForbiddenError, ValidationError } from '../lib/errors.js
 import { generateNumericCode, hashPassword, verifyPassword } from '../lib/secrets.js';
 import { FAILED_SIGN_INS_BY_EMAIL, lockPassword, signInUser } from './auth.service.js';
 import { verifyCurrentPassword, WRONG_PASSWORDS_BY_USER } from './credentials.service.js';
+import { revokeAppleAuthorization } from './identities.apple.service.js';
+import { unlinkIdentitiesWithOtherEmail } from './identities.service.js';
 import { deleteUserSessions } from './sessions.service.js';
 
 // These count by address and not by account, so they behave alike for an unknown address.
@@ -21,6 +23,7 @@ function buildResetMessage(email, code) {
     text: [
       `Your code is ${code}`,
       `Enter it in Pipit within ${RESET_CODE_LIFETIME_MINUTES} minutes to choose a new password.`,
+      'If you linked Apple or Google under a different email address, link it again in Settings afterward.',
       "If you didn't ask for it, ignore this email. Your password hasn't changed.",
     ].join('\n\n'),
   };
@@ -75,7 +78,10 @@ function throwInvalidCode() {
   throw new ValidationError({ code: ['is wrong, expired or already used'] }, 'INVALID_RESET_CODE');
 }
 
-/** Sets a new password with a reset code, revokes every session and returns a new one. */
+/**
+ * Sets a new password with a reset code, revokes every session and returns a new one. Identities
+ * with another email are unlinked, because whoever knew the old password may have linked them.
+ */
 export async function resetPassword(dependencies, { email, code, newPassword }, ipAddress) {
   const { database, rateLimiter, realtime } = dependencies;
   await rateLimiter.consumeAttempt(RESETS_BY_IP, ipAddress);
@@ -94,16 +100,21 @@ export async function resetPassword(dependencies, { email, code, newPassword }, 
   await rateLimiter.clearAttempts(WRONG_PASSWORDS_BY_USER, reset.userId);
 
   const passwordHash = await hashPassword(newPassword);
-  const credentials = await database.runTransaction(async (transaction) => {
+  const { credentials, appleAuthorization } = await database.runTransaction(async (transaction) => {
     const deletedCodeHash = await savePassword(transaction, reset.userId, passwordHash);
     // A parallel request has used or replaced the code, so this one rolls back.
     if (deletedCodeHash !== reset.codeHash) {
       throwInvalidCode();
     }
+    const authorization = await unlinkIdentitiesWithOtherEmail(transaction, reset.userId, email);
     await deleteUserSessions(transaction, reset.userId);
-    return signInUser(transaction, reset.userId);
+    return {
+      credentials: await signInUser(transaction, reset.userId),
+      appleAuthorization: authorization,
+    };
   });
   realtime.disconnectUser(reset.userId);
+  await revokeAppleAuthorization(dependencies, appleAuthorization);
   return credentials;
 }
 

@@ -4,7 +4,7 @@ import supertest from 'supertest';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createUser } from '../../support/factories.js';
 import { setUpTestServer } from '../../support/testServer.js';
-import { postSocialSignIn } from './requests.js';
+import { postReset, postSocialSignIn, requestResetCode } from './requests.js';
 
 const standIns = await createAccountStandIns();
 const appleTokenClient = { exchangeCode: vi.fn(), revokeToken: vi.fn() };
@@ -64,6 +64,16 @@ describe('an Apple authorization', () => {
     const user = await createLinkedUser('link');
 
     await user.api.delete('/me/identities/apple').expect(204);
+
+    expect(listRevokedTokens()).toEqual(['token-for-link']);
+  });
+
+  test('is revoked when a password reset unlinks Apple', async () => {
+    const { email } = await createLinkedUser('link');
+
+    await postReset(server, email, await requestResetCode(server, standIns.inbox, email)).expect(
+      200,
+    );
 
     expect(listRevokedTokens()).toEqual(['token-for-link']);
   });

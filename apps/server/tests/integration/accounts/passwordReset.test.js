@@ -10,11 +10,12 @@ import {
   postReset,
   postResetRequest,
   postSignIn,
+  postSocialSignIn,
   requestResetCode,
   WAIT_OPTIONS,
 } from './requests.js';
 
-const { inbox, externalServices } = await createAccountStandIns();
+const { inbox, issueProof, externalServices } = await createAccountStandIns();
 const server = setUpTestServer(externalServices);
 
 afterEach(() => {
@@ -179,5 +180,34 @@ describe('POST /auth/password-reset/confirm', () => {
     const unknown = await postReset(server, 'unknown@example.com', wrongCode).expect(400);
 
     expect(unknown.body).toEqual(known.body);
+  });
+});
+
+describe('a linked identity after a reset', () => {
+  async function resetLinkedAccount(user, identityEmail) {
+    const proof = await issueProof('google', { sub: user.id, email: identityEmail });
+    const reauthentication = { password: user.password };
+    await user.api
+      .post('/me/identities')
+      .send({ ...proof, reauthentication })
+      .expect(200);
+    await postReset(server, user.email, user.code).expect(200);
+    return proof;
+  }
+
+  test('no longer opens the account if it has another email', async () => {
+    const user = await createUserWithCode();
+
+    const proof = await resetLinkedAccount(user, 'someone.else@example.com');
+
+    expect((await postSocialSignIn(server, proof)).body.user.id).not.toBe(user.id);
+  });
+
+  test("still opens the account if it has the account's email", async () => {
+    const user = await createUserWithCode();
+
+    const proof = await resetLinkedAccount(user, user.email);
+
+    expect((await postSocialSignIn(server, proof)).body.user.id).toBe(user.id);
   });
 });
