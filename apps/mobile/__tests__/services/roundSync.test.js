@@ -49,6 +49,20 @@ describe('reconciling with the server', () => {
     expect(session.roundStore.store.getState().roundsById).toEqual({});
   });
 
+  test('does not store a round that arrives after the account was deleted', async () => {
+    await storeRound(device);
+    getStoredTexts().clear();
+    const session = await openTestSession(device);
+    device.api.addRoute('GET /rounds/:id', async () => {
+      await session.closeSession('accountDeleted');
+      return device.serverRounds.get(roundId);
+    });
+
+    await reconcileWithServer(session);
+
+    expect([...getStoredTexts().keys()]).toEqual([]);
+  });
+
   test.each(['createRound:round-1', 'saveScore:round-1::1'])(
     'uploads every score when the outbox entry %s is corrupt',
     async (key) => {

@@ -93,6 +93,7 @@ export async function openSession(options) {
   }
 
   async function closeSession(reason) {
+    core.api.close();
     core.outbox.stop();
     core.deviceState.stop();
     core.closeQueryClient();
