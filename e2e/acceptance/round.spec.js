@@ -1,5 +1,8 @@
 import { createRange } from '@pipit/domain/common';
-import { fetchSampleCourse, registerUser } from '../support/backend.js';
+import { createEvent } from '@pipit/server/tests/support/eventFactories.js';
+import { createFinishedRound, UPDATED_AT } from '@pipit/server/tests/support/factories.js';
+import pg from 'pg';
+import { fetchSampleCourse, getBackend, registerUser } from '../support/backend.js';
 import { expect, test } from '../support/phone.js';
 import {
   getApproachPosition,
@@ -23,6 +26,14 @@ async function openPhoneOnCourse(openPhone, { holeNumber = 1, distanceM = 150 } 
 async function fetchLatestRound(user) {
   const [summary] = (await user.api.get('/rounds')).body.items;
   return summary && (await user.api.get(`/rounds/${summary.id}`)).body;
+}
+
+/** Removes the rounds of `user` without a tombstone, as restoring an earlier backup does. */
+async function eraseRounds(user) {
+  const pool = new pg.Pool({ connectionString: getBackend().databaseUrl });
+  await pool.query('DELETE FROM event_entries WHERE user_id = $1', [user.id]);
+  await pool.query('DELETE FROM rounds WHERE user_id = $1', [user.id]);
+  await pool.end();
 }
 
 async function dragTarget({ page }, offsetY) {
@@ -135,6 +146,34 @@ test('18 holes played in airplane mode, with a restart, reach the server', async
     status: 'finished',
     scores: Array(18).fill({ strokes: 5 }),
   });
+});
+
+test('an event round that the server has lost returns to the leaderboard with its guest', async ({
+  openPhone,
+}) => {
+  const user = await registerUser();
+  const event = await createEvent(user);
+  const round = await createFinishedRound(user, {
+    courseId: event.courseId,
+    eventId: event.id,
+    guests: [{ id: 'ana', displayName: 'Ana' }],
+  });
+  await user.api
+    .put(`/rounds/${round.id}/guests/ana/scores/1`)
+    .send({ strokes: 3, updatedAt: UPDATED_AT });
+  const phone = await openPhone({ user });
+  await phone.pressButton(/18 holes/);
+  await expect(phone.getByLabel('Total 90, +18')).toBeVisible();
+  await eraseRounds(user);
+
+  await phone.restartApp();
+
+  await expect
+    .poll(async () => (await user.api.get(`/events/${event.id}/leaderboard`)).body.rows)
+    .toMatchObject([
+      { displayName: 'Ana', toPar: -1 },
+      { userId: user.id, toPar: 18 },
+    ]);
 });
 
 test('a flyover plays from the hole map', async ({ openPhone }) => {
