@@ -30,7 +30,7 @@ export function UnscannedPass({ booking, isToday }) {
       <Text color="textSecondary" align="center">
         {isToday
           ? `Show this at the front desk to earn ${CHECKIN_POINTS} points.`
-          : `Show this on the day to earn ${CHECKIN_POINTS} points. It works without signal.`}
+          : `Show this on the day to earn ${CHECKIN_POINTS} points. It scans even if your phone has no signal.`}
       </Text>
       {isToday && !isOnline && (
         <Banner

@@ -28,7 +28,7 @@ function describeUnfinishedCards(event, rows) {
     ...lines.slice(0, MAX_LISTED_CARD_COUNT).map((line) => `•  ${line}`),
     ...(unlistedCount > 0 ? [`•  and ${unlistedCount} more`] : []),
     '',
-    'Each is ranked on the holes played so far.',
+    'Each is ranked as it stands.',
   ].join('\n');
 }
 
@@ -64,7 +64,7 @@ export function useEventActions(event) {
     const { rows } = await queryClient.fetchQuery(events.buildLeaderboardQuery(event.id));
     await changeStatus('closed', {
       title: 'Close this event?',
-      message: `${describeUnfinishedCards(event, rows)}\n\nClosing makes the result final and ends the chat. Scores that arrive later won't count.`,
+      message: `${describeUnfinishedCards(event, rows)} Closing ends the chat, and later scores won't count.`,
       confirmLabel: 'Close event',
     });
   }
