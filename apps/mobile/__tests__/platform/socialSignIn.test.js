@@ -53,12 +53,18 @@ describe('Apple', () => {
 
   test('resolves to the token, the raw nonce and the name', async () => {
     const fullName = { givenName: 'Mina', familyName: 'Okafor' };
-    performRequest.mockResolvedValue({ identityToken: 'token', nonce: 'nonce', fullName });
+    performRequest.mockResolvedValue({
+      identityToken: 'token',
+      nonce: 'nonce',
+      authorizationCode: 'code',
+      fullName,
+    });
 
     expect(await socialSignIn.requestIdentity('apple')).toEqual({
       provider: 'apple',
       idToken: 'token',
       nonce: 'nonce',
+      authorizationCode: 'code',
       displayName: 'Mina Okafor',
     });
   });

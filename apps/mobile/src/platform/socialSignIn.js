@@ -6,13 +6,19 @@ import { appConfig } from './appConfig.js';
 async function requestAppleIdentity() {
   try {
     // The library generates the nonce, and sends Apple its SHA-256.
-    const { identityToken, nonce, fullName } = await appleAuth.performRequest({
+    const { identityToken, nonce, authorizationCode, fullName } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
       requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
     });
     // Apple gives the name only on the first sign-in, and never in the token.
     const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { provider: 'apple', idToken: identityToken, nonce, displayName: displayName || null };
+    return {
+      provider: 'apple',
+      idToken: identityToken,
+      nonce,
+      authorizationCode,
+      displayName: displayName || null,
+    };
   } catch (error) {
     if (error.code === appleAuth.Error.CANCELED) {
       return null;
@@ -46,7 +52,10 @@ export const socialSignIn = {
     return [appleAuth.isSupported && 'apple', isGoogleConfigured() && 'google'].filter(Boolean);
   },
 
-  /** Resolves to `{ provider, idToken, nonce?, displayName? }`, or to null if the user cancels. */
+  /**
+   * Resolves to `{ provider, idToken, nonce?, authorizationCode?, displayName? }`, or to null if
+   * the user cancels.
+   */
   requestIdentity(provider) {
     return provider === 'apple' ? requestAppleIdentity() : requestGoogleIdentity();
   },
