@@ -74,7 +74,7 @@ function RoundSetupForm({ course, eventId, onEditScorecard }) {
         <Banner
           tone="success"
           icon="calendar-outline"
-          message={`Tee time ${formatTime(booking.teeTime, course.timeZone ?? undefined)} · ${formatCount(booking.players, 'player')}`}
+          message={`Tee time ${formatTime(booking.teeTime, booking.timeZone)} · ${formatCount(booking.players, 'player')}`}
           actionLabel="Change course"
           onAction={() => navigation.popTo('CourseSearch')}
         />
