@@ -40,7 +40,7 @@ const useStyles = createStyleHook(({ colors }) => ({
 }));
 
 function describeCourse({ town, holeCount, par }) {
-  return joinDetails(town, holeCount && `${holeCount} holes`, par && `Par ${par}`);
+  return joinDetails(town, holeCount && `${holeCount} holes`, par && `Par\u00A0${par}`);
 }
 
 export function CourseRow({ course, onPress }) {

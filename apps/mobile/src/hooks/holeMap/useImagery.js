@@ -12,21 +12,20 @@ export function useImagery() {
   const isOnline = useIsOnline();
   const [isRequested, setIsRequested] = useStoredValue('prefersImagery', true);
   const [loadResult, setLoadResult] = useState(null);
-  const [acceptsCachedTiles, setAcceptsCachedTiles] = useState(false);
-  const isShown =
-    isRequested && loadResult !== null && (loadResult.wasOnline || acceptsCachedTiles);
+  const [hasToggled, setHasToggled] = useState(false);
+  const isShown = isRequested && loadResult !== null && (loadResult.wasOnline || hasToggled);
 
   return {
     isAvailable: Boolean(hasMapsKey),
     isRequested,
     isShown,
-    isPending: acceptsCachedTiles && isRequested && !isShown,
+    isPending: hasToggled && isRequested && !isShown,
     handleLoaded: () =>
       setLoadResult((previous) => (previous?.wasOnline ? previous : { wasOnline: isOnline })),
 
     toggleImagery() {
       setIsRequested(!isShown);
-      setAcceptsCachedTiles(true);
+      setHasToggled(true);
       if (isShown) {
         setLoadResult(null);
       }

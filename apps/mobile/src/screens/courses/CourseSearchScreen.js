@@ -60,7 +60,7 @@ export function CourseSearchScreen() {
     <StateView
       icon="search"
       title="No courses found"
-      message={EMPTY_MESSAGES[filter]}
+      message={EMPTY_MESSAGES[search.isUnreachable ? 'downloaded' : filter]}
       actionLabel="Add a course"
       onAction={openAddCourse}
     />
