@@ -1,24 +1,22 @@
+import { convertToInstant } from '@pipit/domain/bookings';
 import { calculateRoundStats } from '@pipit/domain/stats';
-import { DateTime } from 'luxon';
 import { listClubs } from './clubs.service.js';
 
 /**
- * Returns the start of `date` in `timeZone`. PostgreSQL is not used for this, because it lacks some
- * zone names that phones report, and reads the sign of an offset such as +05:30 in reverse.
+ * Returns the instant of `date` and `time` in `timeZone`. PostgreSQL is not used, because it lacks
+ * some zone names that phones report, and reads the sign of an offset such as +05:30 in reverse.
  */
-function parseLocalDate(date, timeZone) {
-  // Luxon caches each spelling of a zone without limit, so it is given the canonical one.
+function resolveInstant(date, time, timeZone) {
+  // date-fns-tz caches each spelling of a zone without limit, so it is given the canonical one.
   const zone = new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
-  return DateTime.fromISO(date, { zone });
+  return convertToInstant(date, time, zone);
 }
 
 /** Returns the statistics of `userId`. `filter` is the output of `statsFilterSchema`. */
 export async function getStats({ database }, userId, filter) {
   const { startDate, endDate, timeZone, courseId = null, holeCount } = filter;
-  const startsAt = startDate ? parseLocalDate(startDate, timeZone).toUTC().toISO() : '-infinity';
-  const endsAt = endDate
-    ? parseLocalDate(endDate, timeZone).endOf('day').toUTC().toISO()
-    : 'infinity';
+  const startsAt = startDate ? resolveInstant(startDate, '00:00', timeZone) : '-infinity';
+  const endsAt = endDate ? resolveInstant(endDate, '23:59:59.999', timeZone) : 'infinity';
 
   const [rounds, clubs] = await Promise.all([
     database.queryRows(
