@@ -1,4 +1,4 @@
-import { idParamsSchema, idSchema } from '@pipit/domain/common';
+import { idParamsSchema, idSchema, instantSchema } from '@pipit/domain/common';
 import { SWING_PHASE_NAMES } from '@pipit/domain/swings';
 import { z } from 'zod';
 import { sendMediaFile } from '../lib/mediaResponse.js';
@@ -17,12 +17,15 @@ import {
 /** A swing's files never change, so the owner's phone may keep them. No shared cache may. */
 const MEDIA_HEADERS = { 'Cache-Control': 'private, max-age=86400', Vary: 'Authorization' };
 
-const uploadFieldsSchema = z.object({ id: idSchema.optional() });
+const uploadFieldsSchema = z.object({
+  id: idSchema.optional(),
+  createdAt: instantSchema.optional(),
+});
 const stillParamsSchema = z.object({ phaseName: z.enum(SWING_PHASE_NAMES) });
 
 export async function handleCreateSwing(request, response) {
-  const { id } = parseInput(uploadFieldsSchema, request.body);
-  const upload = { swingId: id, filePath: request.file.path };
+  const { id, createdAt } = parseInput(uploadFieldsSchema, request.body);
+  const upload = { swingId: id, createdAt, filePath: request.file.path };
   response.status(202).json(await createSwing(request.dependencies, request.userId, upload));
 }
 

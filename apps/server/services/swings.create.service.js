@@ -43,7 +43,11 @@ async function assertVideoWithinLimits(filePath) {
 }
 
 /** Moves the video at `filePath` into a new swing and returns it. A known `swingId` changes nothing. */
-export async function createSwing(dependencies, userId, { swingId = nanoid(), filePath }) {
+export async function createSwing(
+  dependencies,
+  userId,
+  { swingId = nanoid(), createdAt, filePath },
+) {
   const { database, jobQueue, mediaStore, rateLimiter } = dependencies;
   await rateLimiter.consumeAttempt(SWING_ANALYSIS_LIMIT, userId);
   await assertVideoWithinLimits(filePath);
@@ -53,8 +57,9 @@ export async function createSwing(dependencies, userId, { swingId = nanoid(), fi
     await assertNotDeleted(transaction, { userId, recordType: 'swing', recordId: swingId });
 
     const isInserted = await transaction.queryRow(
-      'INSERT INTO swings (id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING 1',
-      [swingId, userId],
+      `INSERT INTO swings (id, user_id, created_at) VALUES ($1, $2, coalesce($3, now()))
+       ON CONFLICT DO NOTHING RETURNING 1`,
+      [swingId, userId, createdAt],
     );
     if (isInserted) {
       // The insert has locked the user's row, so an account deletion also finds this file.

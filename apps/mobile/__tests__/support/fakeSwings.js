@@ -69,13 +69,16 @@ export function createSwingDevice(swings = []) {
   };
   const device = createTestDevice({ adapters });
   const serverSwings = new Map(swings.map((swing) => [swing.id, swing]));
-  const startAnalysis = (id) => serverSwings.set(id, buildUnanalyzedSwing({ id })).get(id);
+  const startAnalysis = (id, fields) =>
+    serverSwings.set(id, buildUnanalyzedSwing({ id, ...fields })).get(id);
 
   const { addRoute } = device.api;
   addRoute('GET /swings', () => ({ items: [...serverSwings.values()], nextCursor: null }));
   addRoute('GET /swings/:id', ({ params }) => serverSwings.get(params.id));
   addRoute('GET /swings/:id/skeleton', () => MODEL_SWING.skeleton);
-  addRoute('POST /swings', ({ body }) => startAnalysis(body.get('id')));
+  addRoute('POST /swings', ({ body }) =>
+    startAnalysis(body.get('id'), { createdAt: body.get('createdAt') }),
+  );
   addRoute('POST /swings/:id/retry', ({ params }) => startAnalysis(params.id));
   addRoute('DELETE /swings/:id', ({ params }) => serverSwings.delete(params.id));
   return Object.assign(device, adapters, { serverSwings });

@@ -57,6 +57,17 @@ describe('swing uploads', () => {
     await waitFor(() => expect([...device.serverSwings.keys()]).toEqual([id]));
   });
 
+  test('keeps the date of a swing that is uploaded later', async () => {
+    const device = createOfflineDevice();
+    const { session, id } = await submitClip(device);
+    const [{ createdAt }] = getLocalSwings(session);
+
+    device.setOnline(true);
+    await session.swings.outbox.flush();
+
+    expect(device.serverSwings.get(id).createdAt).toBe(createdAt);
+  });
+
   test('keeps the reason for a refusal across a restart', async () => {
     const device = createSwingDevice();
     device.api.addRoute('POST /swings', () => throwApiError(413, 'VIDEO_RESOLUTION_TOO_HIGH'));

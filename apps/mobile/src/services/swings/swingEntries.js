@@ -8,9 +8,8 @@ export function buildUploadEntry({ id, storedPath, mimeType }) {
     operation: 'uploadSwing',
     groupId: id,
     stage: STAGES.creation,
-    request: { method: 'post', url: '/swings', data: { id } },
+    request: { method: 'post', url: '/swings', data: { id, createdAt: new Date().toISOString() } },
     file: { fieldName: 'video', storedPath, mimeType },
-    createdAt: new Date().toISOString(),
   };
 }
 
@@ -28,11 +27,11 @@ export function buildDeletionEntry(id) {
 export function listLocalSwings(entries, attemptsById) {
   return entries
     .filter((entry) => entry.file)
-    .map(({ key: id, createdAt, rejection }) => {
+    .map(({ key: id, request, rejection }) => {
       const failureCode = rejection?.code ?? attemptsById[id]?.errorCode;
       return {
         id,
-        createdAt,
+        createdAt: request.data.createdAt,
         isLocal: true,
         status: failureCode ? 'failed' : 'uploading',
         failureCode,

@@ -64,6 +64,12 @@ describe('POST /swings', () => {
     expect((await user.api.get('/swings')).body.items).toMatchObject([{ id }]);
   });
 
+  test('dates a late upload by its createdAt', async () => {
+    const createdAt = '2026-06-09T17:20:04.000Z';
+
+    expect(await uploadSwing(user, videoPath, { createdAt })).toMatchObject({ createdAt });
+  });
+
   test('accepts portrait 4K', async () => {
     const filePath = await videos.createBlankVideo({ size: '2160x3840' });
 
