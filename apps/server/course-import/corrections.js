@@ -69,12 +69,16 @@ export function mergeCorrections(earlier, later) {
   };
 }
 
-function buildEmptyHoles(changes) {
-  if (changes.length === 0) {
-    return [];
+/** Returns 9 or 18 by the holes that `corrections` name, or 0 when they name none. */
+export function inferHoleCount(corrections) {
+  if (corrections.holes.length === 0) {
+    return 0;
   }
-  const holeCount = changes.some((hole) => hole.number > 9) ? 18 : 9;
-  return createRange(1, holeCount).map((number) =>
+  return corrections.holes.some((hole) => hole.number > 9) ? 18 : 9;
+}
+
+function buildEmptyHoles(corrections) {
+  return createRange(1, inferHoleCount(corrections)).map((number) =>
     buildUnmappedHole({ number, par: null, strokeIndex: null }),
   );
 }
@@ -86,7 +90,7 @@ export function applyCorrections(draft) {
     return draft;
   }
 
-  const draftHoles = draft.holes.length > 0 ? draft.holes : buildEmptyHoles(corrections.holes);
+  const draftHoles = draft.holes.length > 0 ? draft.holes : buildEmptyHoles(corrections);
   const namedTeeSets = draft.teeSets.filter((teeSet) => teeSet.name !== DEFAULT_TEE_SET.name);
   const teeSets = overlayTeeSets(namedTeeSets, corrections.teeSets);
   const holes = overlayHoles(

@@ -1,9 +1,13 @@
 import { calculateDistanceM } from '@pipit/domain/geometry';
+import { inferHoleCount } from './corrections.js';
 import { buildDraft } from './drafts.js';
 import { MAX_MATCH_DISTANCE_M } from './matching.js';
 import { buildNameKey, LAYOUT_SEPARATOR, listNameKeys, normalizeName } from './names.js';
 
 const MAX_LISTED_COURSE_COUNT = 5;
+
+/** Between the rating of the longest nine and that of the shortest eighteen. */
+const MAX_NINE_HOLE_RATING = 45;
 
 const NAME_RULES = [
   (course, name) => normalizeName(course.name) === normalizeName(name),
@@ -36,6 +40,17 @@ export function findScorecardCourses(scorecard, courses) {
   );
 }
 
+/** A rating for the other number of holes would move every course handicap by about 35 strokes. */
+function describeRatingMismatch({ corrections }, holeCount) {
+  const getRatedHoleCount = ({ courseRating }) => (courseRating > MAX_NINE_HOLE_RATING ? 18 : 9);
+  const misratedTeeSet = corrections.teeSets.find(
+    (teeSet) => teeSet.courseRating !== null && getRatedHoleCount(teeSet) !== holeCount,
+  );
+  return holeCount > 0 && misratedTeeSet
+    ? `rating ${misratedTeeSet.courseRating} of tee ${misratedTeeSet.name} is not a rating for the course's ${holeCount} holes`
+    : null;
+}
+
 /** Returns why `scorecard` cannot correct the `courses` that it names, or null when it can. */
 export function describeScorecardMismatch(scorecard, courses) {
   if (courses.length > 1) {
@@ -49,16 +64,14 @@ export function describeScorecardMismatch(scorecard, courses) {
   const extraHole = scorecard.corrections.holes.find((hole) => hole.number > holes.length);
   return holes.length > 0 && extraHole
     ? `the scorecard has hole ${extraHole.number}, but ${name} has ${holes.length} holes`
-    : null;
+    : describeRatingMismatch(scorecard, holes.length || inferHoleCount(scorecard.corrections));
 }
 
 /** Returns the draft of the new course that `scorecard` describes, or a report if it has no position. */
 export function convertScorecardToDraft(scorecard) {
-  return scorecard.lat === null
-    ? {
-        name: scorecard.name,
-        reason:
-          'no course has this name; correct it, or add latitude and longitude columns to create the course',
-      }
-    : buildDraft(scorecard);
+  const reason =
+    scorecard.lat === null
+      ? 'no course has this name; correct it, or add latitude and longitude columns to create the course'
+      : describeRatingMismatch(scorecard, inferHoleCount(scorecard.corrections));
+  return reason ? { name: scorecard.name, reason } : buildDraft(scorecard);
 }

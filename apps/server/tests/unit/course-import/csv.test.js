@@ -121,6 +121,18 @@ describe('a CSV scorecard', () => {
   });
 
   test.each([
+    [9, 70.2],
+    [18, 35.1],
+  ])('is reported when it gives %d holes a rating of %d', (holeCount, rating) => {
+    const { skippedCourses } = previewTexts(
+      formatFacility(buildHoleRow(holeCount)),
+      `course,tee,rating,slope\nFox Hollow,White,${rating},121`,
+    );
+
+    expect(skippedCourses[0].reason).toContain(`rating ${rating} of tee White`);
+  });
+
+  test.each([
     ['course,hole,par\nFox Hollow,1,9', 'line 2: par "9"'],
     ['course,hole,par\nFox Hollow,1,4\nFox Hollow,1,5', 'line 3: par 5 contradicts 4 on line 2'],
     ['course,hole,si\nFox Hollow,1,7\nFox Hollow,2,7', 'holes 1 and 2 both have stroke index 7'],
