@@ -7,9 +7,13 @@ import { promisify } from 'node:util';
 const PROBE_TIMEOUT_MS = 30_000;
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 const FFMPEG_ARGUMENTS = ['-nostdin', '-loglevel', 'error', '-y'];
+const FULL_VOLUME_PATTERN = /No space left on device|Disk quota exceeded/;
+
+/** HLG, which phones record by default, and PQ. */
+const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 
 const PROBE_ENTRIES = [
-  'stream=codec_name,width,height,avg_frame_rate,duration',
+  'stream=codec_name,width,height,avg_frame_rate,duration,color_transfer',
   'stream_side_data=rotation',
   'format=duration',
 ];
@@ -24,7 +28,7 @@ function createCommandError(command, { code, signal, stderr }) {
   }
 
   const message = `${command} failed: ${stderr.trim().split('\n').at(-1) || signal || code}`;
-  if (/No space left on device|Disk quota exceeded/.test(stderr)) {
+  if (FULL_VOLUME_PATTERN.test(stderr)) {
     return Object.assign(new Error(message), { code: 'ENOSPC' });
   }
   // ffmpeg handles SIGINT and SIGTERM by exiting with status 255.
@@ -33,16 +37,18 @@ function createCommandError(command, { code, signal, stderr }) {
 }
 
 async function runCommand(command, args, options) {
-  try {
-    const { stdout } = await promisify(execFile)(command, args, {
-      maxBuffer: MAX_OUTPUT_BYTES,
-      killSignal: 'SIGKILL',
-      ...options,
-    });
-    return stdout;
-  } catch (error) {
+  const { stdout, stderr } = await promisify(execFile)(command, args, {
+    maxBuffer: MAX_OUTPUT_BYTES,
+    killSignal: 'SIGKILL',
+    ...options,
+  }).catch((error) => {
     throw createCommandError(command, error);
+  });
+  // ffmpeg 5 exits with status 0 after a failed write. -xerror would also reject a damaged frame.
+  if (FULL_VOLUME_PATTERN.test(stderr)) {
+    throw createCommandError(command, { stderr });
   }
+  return stdout;
 }
 
 /** Returns the arguments that open `filePath` as a local MP4, MOV or WebM file, and as nothing else. */
@@ -52,6 +58,18 @@ export function buildInputArguments(filePath) {
     ...['-format_whitelist', 'mov,mp4,webm'],
     ...['-i', `file:${path.resolve(filePath)}`],
   ];
+}
+
+/** Returns the filters that convert a result of `probeVideo` to BT.709 if it is HDR. */
+export function listToneMapFilters({ isHdr }) {
+  return isHdr
+    ? [
+        // 203 cd/m² is the reference white of HDR video.
+        'zscale=min=bt2020nc:pin=bt2020:t=linear:p=bt709:npl=203',
+        'tonemap=mobius:param=0.6:desat=0',
+        'zscale=t=bt709:m=bt709:r=limited',
+      ]
+    : [];
 }
 
 /** Runs ffmpeg with `args`, overwriting its output files. */
@@ -79,8 +97,8 @@ export async function* streamFfmpegOutput(args) {
 }
 
 /**
- * Returns `{ codecName, width, height, durationMs, frameRate }` of the first video stream. The size
- * is as displayed, after rotation metadata, and `frameRate` is the average. Throws an
+ * Returns `{ codecName, width, height, durationMs, frameRate, isHdr }` of the first video stream.
+ * The size is as displayed, after rotation metadata, and `frameRate` is the average. Throws an
  * `UnreadableVideoError` when `filePath` is not an MP4, MOV or WebM video.
  */
 export async function probeVideo(filePath) {
@@ -109,5 +127,9 @@ export async function probeVideo(filePath) {
       throw new UnreadableVideoError(`${filePath} has no valid ${name}`);
     }
   }
-  return { codecName: stream.codec_name, ...measurements };
+  return {
+    codecName: stream.codec_name,
+    isHdr: HDR_TRANSFERS.includes(stream.color_transfer),
+    ...measurements,
+  };
 }

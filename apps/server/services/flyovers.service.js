@@ -3,7 +3,7 @@ import { holeNumberSchema } from '@pipit/domain/courses';
 import { nanoid } from 'nanoid';
 import { z } from 'zod';
 import { NotFoundError, TooLargeError } from '../lib/errors.js';
-import { buildInputArguments, probeVideo, runFfmpeg } from '../lib/ffmpeg.js';
+import { buildInputArguments, listToneMapFilters, probeVideo, runFfmpeg } from '../lib/ffmpeg.js';
 import { enqueueMediaDeletion } from '../lib/mediaStore.js';
 import { IS_COURSE_VISIBLE_SQL } from './courses.read.service.js';
 
@@ -16,7 +16,8 @@ export const flyoverParamsSchema = idParamsSchema.extend({
 });
 
 async function convertVideo(inputPath, outputPath) {
-  const { width, height, durationMs } = await probeVideo(inputPath);
+  const video = await probeVideo(inputPath);
+  const { width, height, durationMs } = video;
   if (durationMs > MAX_DURATION_SECONDS * 1000) {
     throw new TooLargeError(
       'VIDEO_TOO_LONG',
@@ -30,12 +31,17 @@ async function convertVideo(inputPath, outputPath) {
     MAX_SHORT_SIDE / Math.min(width, height),
   );
   const evenSize = [width, height].map((side) => 2 * Math.round((side * scale) / 2));
+  const filters = [
+    `scale=${evenSize.join(':')}:out_range=tv`,
+    ...listToneMapFilters(video),
+    'format=yuv420p',
+  ];
   await runFfmpeg([
     // Without -xerror, a truncated input converts to a shorter video.
     '-xerror',
     ...buildInputArguments(inputPath),
     ...['-map', '0:V:0', '-map', '0:a:0?', '-map_metadata', '-1'],
-    ...['-vf', `scale=${evenSize.join(':')}:out_range=tv,format=yuv420p`, '-fpsmax', '30'],
+    ...['-vf', filters.join(','), '-fpsmax', '30'],
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-maxrate', '5M', '-bufsize', '10M', '-g', '60'],
     ...['-c:a', 'aac', '-ac', '2'],
     ...['-movflags', '+faststart', outputPath],

@@ -18,6 +18,9 @@ const MAX_FRAME_RATE = 120;
 /** With no B-frames, a seek decodes at most this many frames, so scrubbing keeps up. */
 const KEYFRAME_INTERVAL = 6;
 
+/** JPEG is always read as BT.601, and ffmpeg does not convert a phone's BT.709 by itself. */
+const JPEG_COLOR_FILTER = 'scale=out_color_matrix=bt601';
+
 async function writeRendition(video, trim, outputPath) {
   const { width, height } = fitVideoSize(video, MAX_SIDE_PIXELS);
   const frameRate = limitFrameRate(video.frameRate * trim.speed, MAX_FRAME_RATE);
@@ -39,8 +42,8 @@ function writeStills(renditionPath, stills) {
   return runFfmpeg([
     ...buildInputArguments(renditionPath),
     ...stills.flatMap(({ frameIndex, outputPath }) => [
-      ...['-vf', `trim=start_frame=${frameIndex}`, '-frames:v', '1'],
-      ...['-q:v', '4', '-update', '1', outputPath],
+      ...['-vf', `trim=start_frame=${frameIndex},${JPEG_COLOR_FILTER}`],
+      ...['-frames:v', '1', '-q:v', '4', '-update', '1', outputPath],
     ]),
   ]);
 }

@@ -1,4 +1,4 @@
-import { buildInputArguments } from '../lib/ffmpeg.js';
+import { buildInputArguments, listToneMapFilters } from '../lib/ffmpeg.js';
 
 /** Returns the even size of `video` scaled down, if necessary, to a long side of `maxSidePixels`. */
 export function fitVideoSize({ width, height }, maxSidePixels) {
@@ -27,12 +27,13 @@ export function turnVideo(video, turnCount) {
   return { ...video, ...size, turnCount };
 }
 
-/** Returns the ffmpeg filters that make the frames of `video` upright, evenly spaced and scaled. */
-export function buildFrameFilter({ turnCount = 0 }, { width, height, frameRate }) {
+/** Returns the filters that make the frames of `video` upright, evenly spaced, scaled and SDR. */
+export function buildFrameFilter(video, { width, height, frameRate }) {
   return [
     `fps=${frameRate}:start_time=0`,
-    ...Array(turnCount).fill('transpose=clock'),
+    ...Array(video.turnCount ?? 0).fill('transpose=clock'),
     `scale=${width}:${height}:flags=area`,
+    ...listToneMapFilters(video),
     'format=yuv420p',
   ].join(',');
 }

@@ -1,6 +1,12 @@
+import { existsSync } from 'node:fs';
 import { copyFile, writeFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
-import { buildInputArguments, probeVideo, UnreadableVideoError } from '../../../lib/ffmpeg.js';
+import {
+  buildInputArguments,
+  probeVideo,
+  runFfmpeg,
+  UnreadableVideoError,
+} from '../../../lib/ffmpeg.js';
 import { setUpSwingVideos } from '../../support/swingVideos.js';
 
 const videos = setUpSwingVideos();
@@ -35,4 +41,11 @@ describe('probeVideo', () => {
 
 test.each(['-version', 'pipe:0'])('buildInputArguments makes %s a file path', (fileName) => {
   expect(buildInputArguments(fileName).at(-1)).toBe(`file:${process.cwd()}/${fileName}`);
+});
+
+// Every write to /dev/full fails. A raw stream has no header, so the first to fail is a frame's.
+test.runIf(existsSync('/dev/full'))('runFfmpeg rejects when the volume fills', async () => {
+  const args = ['-f', 'lavfi', '-i', 'testsrc=duration=1', '-f', 'h264', '/dev/full'];
+
+  await expect(runFfmpeg(args)).rejects.toMatchObject({ code: 'ENOSPC' });
 });
