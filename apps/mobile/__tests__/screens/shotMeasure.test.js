@@ -139,6 +139,15 @@ describe('saving', () => {
 
     await waitForServerShots([{ roundId: ROUND_SETUP.id, elevDiffM: expect.closeTo(10, 1) }]);
   });
+
+  test('outside a round, takes the elevation difference from a stored course', async () => {
+    await storeRound(device, { status: 'abandoned' });
+    await walkFromStart(100);
+
+    await saveWithClub('8i');
+
+    await waitForServerShots([{ roundId: null, elevDiffM: expect.closeTo(10, 1) }]);
+  });
 });
 
 test.each([

@@ -9,6 +9,7 @@ import { formatDistance } from '../../utils/format.js';
 import { useCourse } from '../courses/useCourse.js';
 import { useAction } from '../useAction.js';
 import { useUser } from '../useUser.js';
+import { useStoredTerrain } from './useStoredTerrain.js';
 
 function getStep(draft, savedShot) {
   if (draft) {
@@ -60,7 +61,11 @@ export function useShotMeasure(routeRoundId) {
   const roundId = marks ? marks.roundId : routeRoundId;
   const round = useStore(roundStore.store, (state) => state.roundsById[roundId]);
   const course = useCourse(round?.courseId).data;
-  const terrain = round?.isCompetitionMode ? null : course?.terrain;
+  const storedTerrain = useStoredTerrain(marks?.start);
+  const isCompetitionMode = useStore(roundStore.store, ({ roundsById }) =>
+    [roundId, routeRoundId].some((id) => roundsById[id]?.isCompetitionMode),
+  );
+  const terrain = isCompetitionMode ? null : storedTerrain;
 
   const saving = useAction((clubId) => {
     const { elevDiffM } = measureShot(terrain, draft.start, draft.end);
