@@ -41,6 +41,12 @@ describe('swing uploads', () => {
     expect(files.deletePath).not.toHaveBeenCalled();
   });
 
+  test('deletes the temporary clips once one is stored', async () => {
+    const { files } = await submitClip(createOfflineDevice());
+
+    expect(files.deleteTemporaryFiles).toHaveBeenCalled();
+  });
+
   test('counts a clip that is not uploaded as unsynced', async () => {
     const { session } = await submitClip(createOfflineDevice());
 

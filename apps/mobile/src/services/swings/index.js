@@ -24,6 +24,8 @@ export async function openSwingServices(core) {
       await files.deletePath(storedPath);
       throw new AppError('STORAGE_FAILED', `Cannot store a clip at ${storedPath}`, { cause });
     }
+    // Each take leaves tens of megabytes in the cache. After a failure, the next swing deletes them.
+    await files.deleteTemporaryFiles().catch(() => {});
     return id;
   }
 
