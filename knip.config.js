@@ -6,6 +6,7 @@ export default {
         'benchmarks/support/*Baseline.js',
         'e2e/**/*.spec.js',
         'scripts/generateIcons.js',
+        'scripts/generateSounds.js',
       ],
     },
     'apps/mobile': {

@@ -1,5 +1,9 @@
 import { rename } from 'node:fs/promises';
-import { SWING_FAILURE_CODES, SWING_VIDEO_LIMITS } from '@pipit/domain/swings';
+import {
+  getVideoLimitErrorCode,
+  SWING_FAILURE_CODES,
+  SWING_VIDEO_LIMITS,
+} from '@pipit/domain/swings';
 import { nanoid } from 'nanoid';
 import { TooLargeError, ValidationError } from '../lib/errors.js';
 import { probeVideo, UnreadableVideoError } from '../lib/ffmpeg.js';
@@ -27,18 +31,14 @@ function rethrowProbeError(error) {
 async function assertVideoWithinLimits(filePath) {
   const { width, height, durationMs } = await probeVideo(filePath).catch(rethrowProbeError);
   const { maxDurationMs, maxLongSidePixels, maxShortSidePixels } = SWING_VIDEO_LIMITS;
+  const messagesByCode = {
+    VIDEO_TOO_LONG: `video of ${durationMs / 1000} s exceeds the limit of ${maxDurationMs / 1000} s`,
+    VIDEO_RESOLUTION_TOO_HIGH: `video of ${width} × ${height} exceeds the limit of ${maxLongSidePixels} × ${maxShortSidePixels}`,
+  };
 
-  if (durationMs > maxDurationMs) {
-    throw new TooLargeError(
-      'VIDEO_TOO_LONG',
-      `video of ${durationMs / 1000} s exceeds the limit of ${maxDurationMs / 1000} s`,
-    );
-  }
-  if (Math.max(width, height) > maxLongSidePixels || Math.min(width, height) > maxShortSidePixels) {
-    throw new TooLargeError(
-      'VIDEO_RESOLUTION_TOO_HIGH',
-      `video of ${width} × ${height} exceeds the limit of ${maxLongSidePixels} × ${maxShortSidePixels}`,
-    );
+  const errorCode = getVideoLimitErrorCode({ width, height, durationMs });
+  if (errorCode) {
+    throw new TooLargeError(errorCode, messagesByCode[errorCode]);
   }
 }
 

@@ -10,12 +10,5 @@ export const SWING_FAILURE_CODES = {
   analysisError: 'ANALYSIS_ERROR',
 };
 
-export const SWING_VIDEO_LIMITS = {
-  maxSizeBytes: 200 * 1024 * 1024,
-  maxDurationMs: 60_000,
-  maxLongSidePixels: 4096,
-  maxShortSidePixels: 2160,
-};
-
 /** The longest recording in the app, and the length to which the server trims a longer upload. */
 export const MAX_SWING_DURATION_MS = 5000;

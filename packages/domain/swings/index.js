@@ -4,3 +4,4 @@ export * from './modelBody.js';
 export * from './modelPostures.js';
 export * from './modelSwing.js';
 export * from './skeleton.js';
+export * from './videoLimits.js';

@@ -1,5 +1,6 @@
 import { API_VERSION_HEADER } from '@pipit/domain/common';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { throwApiError } from '../support/fakeApi.js';
 import { createSwingDevice, openSwingTab } from '../support/fakeSwings.js';
 import { pressButton } from '../support/renderApp.js';
 
@@ -29,6 +30,12 @@ async function startRecording() {
   return device;
 }
 
+function listPlayingSounds() {
+  return screen
+    .queryAllByTestId('sound', { includeHiddenElements: true })
+    .map(({ props }) => props.source.uri.testUri.split('/').at(-1));
+}
+
 async function chooseVideo(fields) {
   const device = createSwingDevice();
   Object.assign(device.photoLibrary.assets.video[0], fields);
@@ -54,6 +61,36 @@ describe('recording a swing', () => {
     const { camera } = await startRecording();
 
     expect(camera.startRecording.mock.calls).toEqual([[{ maxDurationMs: 5000 }]]);
+  });
+
+  test.each([
+    [6, []],
+    [7, ['countdown.mp4']],
+    [10, ['start.mp4']],
+  ])('after %d seconds plays %j', async (secondCount, expectedSounds) => {
+    await startCountdown();
+
+    await advanceSeconds(secondCount);
+
+    expect(listPlayingSounds()).toEqual(expectedSounds);
+  });
+
+  test('gives no signal to swing before the camera is recording', async () => {
+    const { camera } = await startCountdown();
+    camera.startRecording.mockReturnValue(new Promise(() => {}));
+
+    await advanceSeconds(10);
+
+    expect(screen.queryByText('SWING')).not.toBeOnTheScreen();
+  });
+
+  test('sounds the end of the recording', async () => {
+    await startRecording();
+
+    await pressButton('Stop recording');
+
+    await screen.findByText('Review');
+    expect(listPlayingSounds()).toEqual(['end.mp4']);
   });
 
   test('does not record after a cancelled countdown', async () => {
@@ -130,6 +167,28 @@ describe('a video from the library', () => {
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(photoLibrary.loadVideo).not.toHaveBeenCalled();
+  });
+
+  test('cannot be analyzed when the player finds it sharper than 4K', async () => {
+    await chooseVideo();
+
+    await fireEvent(await screen.findByTestId('reviewed-clip'), 'load', {
+      duration: 4,
+      naturalSize: { width: 7680, height: 4320 },
+    });
+
+    expect(screen.getByText(/sharper than 4K/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Analyze swing' })).toBeDisabled();
+  });
+
+  test('has no Retry once the server has found it over a limit', async () => {
+    const device = await chooseVideo();
+    device.api.addRoute('POST /swings', () => throwApiError(413, 'VIDEO_TOO_LONG'));
+
+    await pressButton('Analyze swing');
+
+    await screen.findByText('This video is too big');
+    expect(screen.queryByRole('button', { name: /^Retry/ })).not.toBeOnTheScreen();
   });
 
   test('is reported as not saved when the phone is full', async () => {

@@ -27,8 +27,8 @@ export function FirstSwingTips() {
         />
         <ListRow
           icon="timer-outline"
-          title="Swing when the countdown ends"
-          subtitle="There's time to walk to the ball. Hold your finish."
+          title="Swing after the long beep"
+          subtitle="A countdown gives you time to walk to the ball. Hold your finish."
         />
       </ListGroup>
     </Column>

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BRAND_COLORS, Column, createStyleHook, Figure, Text } from '../../design-system/index.js';
+import { AUDIBLE_COUNTDOWN_SECONDS, RecordingSound } from './RecordingSound.js';
 
 const useStyles = createStyleHook(({ colors }) => ({
   // The golfer lines up with the guide during the countdown, so the picture is only lightly dimmed.
@@ -14,7 +15,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   banner: { backgroundColor: colors.accent },
 }));
 
-/** The countdown and then the signal to swing, over a viewfinder, sized to be read from the ball. */
+/** The countdown and then the signal to swing, over a viewfinder, seen and heard from the ball. */
 export function RecordingCue({ remainingSeconds }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
@@ -33,6 +34,7 @@ export function RecordingCue({ remainingSeconds }) {
       <Text variant="title" style={styles.shadow} color="onHero" align="center">
         Take your stance
       </Text>
+      {remainingSeconds <= AUDIBLE_COUNTDOWN_SECONDS && <RecordingSound name="countdown" />}
     </Column>
   ) : (
     <Column style={[StyleSheet.absoluteFill, styles.recording]}>
@@ -46,6 +48,7 @@ export function RecordingCue({ remainingSeconds }) {
       >
         SWING
       </Figure>
+      <RecordingSound name="start" />
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import { Button, Column, StateView } from '../../design-system/index.js';
 import { useSwingDeletion } from '../../hooks/swings/useSwingDeletion.js';
 import { useAction } from '../../hooks/useAction.js';
 import { swingPropType } from './propTypes.js';
-import { describeFailure } from './swingText.js';
+import { describeFailure, LIMIT_MESSAGES } from './swingText.js';
 
 /** Why the upload or analysis of `swing` failed, and the ways forward, the likeliest first. */
 export function SwingFailure({ swing }) {
@@ -13,6 +13,7 @@ export function SwingFailure({ swing }) {
   const retry = useAction(() => swings.retrySwing(swing));
   const deletion = useSwingDeletion(swing.id, navigation.goBack);
   const { icon, title, advice, isVideoAtFault } = describeFailure(swing);
+  const isOverLimit = swing.failureCode in LIMIT_MESSAGES;
 
   return (
     <>
@@ -25,12 +26,14 @@ export function SwingFailure({ swing }) {
             onPress={() => navigation.replace('SwingCamera')}
           />
         )}
-        <Button
-          label={isVideoAtFault ? 'Retry this video' : 'Retry'}
-          variant={isVideoAtFault ? 'secondary' : 'primary'}
-          isLoading={retry.isRunning}
-          onPress={retry.run}
-        />
+        {!isOverLimit && (
+          <Button
+            label={isVideoAtFault ? 'Retry this video' : 'Retry'}
+            variant={isVideoAtFault ? 'secondary' : 'primary'}
+            isLoading={retry.isRunning}
+            onPress={retry.run}
+          />
+        )}
         <Button label="Delete swing" variant="dangerLink" onPress={deletion.run} />
       </Column>
     </>

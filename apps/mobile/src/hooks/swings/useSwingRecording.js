@@ -15,6 +15,7 @@ export function useSwingRecording(camera, onRecorded) {
   const { showError } = useFeedback();
   const recordingPromiseRef = useRef(null);
   const [remainingSeconds, setRemainingSeconds] = useState(null);
+  const [hasRecordingBegun, setHasRecordingBegun] = useState(false);
   const isRecording = remainingSeconds === 0;
 
   if (remainingSeconds !== null && !camera.isReady) {
@@ -29,7 +30,10 @@ export function useSwingRecording(camera, onRecorded) {
   const recordClip = useEffectEvent((signal) => {
     recordingPromiseRef.current = camera.startRecording({ maxDurationMs: MAX_SWING_DURATION_MS });
     recordingPromiseRef.current
-      .then((recording) => recording.result)
+      .then((recording) => {
+        setHasRecordingBegun(!signal.aborted);
+        return recording.result;
+      })
       .then((clip) => {
         if (!signal.aborted) {
           setRemainingSeconds(null);
@@ -54,13 +58,15 @@ export function useSwingRecording(camera, onRecorded) {
     recordClip(abortController.signal);
     return () => {
       abortController.abort();
+      setHasRecordingBegun(false);
       // Cancelling an ended recording changes nothing, and `recordClip` reports a failed one.
       recordingPromiseRef.current.then((recording) => recording.cancel()).catch(() => {});
     };
   }, [isRecording]);
 
   return {
-    remainingSeconds,
+    // The last second lasts until the camera records, or a prompt swing would lose its address.
+    remainingSeconds: isRecording && !hasRecordingBegun ? 1 : remainingSeconds,
     startCountdown: setRemainingSeconds,
     cancelCountdown: () => setRemainingSeconds(null),
     stopRecording: () =>

@@ -67,9 +67,9 @@ export function SwingCameraScreen() {
             isMirrored={isFrontCamera}
           />
         )}
-        {isIdle && camera.canSwitchPosition && !isFrontCamera && (
+        {isIdle && (
           <Row justify="center" style={styles.tip}>
-            <Badge label="Alone? Flip the camera to see the countdown." tone="hero" />
+            <Badge icon="volume-high" label="Volume up. Swing after the long beep." tone="hero" />
           </Row>
         )}
         {!isIdle && <RecordingCue remainingSeconds={remainingSeconds} />}

@@ -1,4 +1,4 @@
-import { SWING_VIDEO_LIMITS } from '@pipit/domain/swings';
+import { getVideoLimitErrorCode } from '@pipit/domain/swings';
 import { useNavigation } from '@react-navigation/native';
 import { LibraryGrid } from '../../components/media/LibraryGrid.js';
 import { LIMIT_MESSAGES } from '../../components/swings/swingText.js';
@@ -12,22 +12,16 @@ const MESSAGES = {
     "Couldn't open that video. Check your phone's free space and, if it's in the cloud, your connection.",
 };
 
-function assertWithinLimits({ durationMs, sizeBytes }) {
-  const { maxDurationMs, maxSizeBytes } = SWING_VIDEO_LIMITS;
-  if (durationMs > maxDurationMs) {
-    throw new AppError('VIDEO_TOO_LONG', `durationMs ${durationMs} exceeds ${maxDurationMs}`);
-  }
-  if (sizeBytes > maxSizeBytes) {
-    throw new AppError('FILE_TOO_LARGE', `sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`);
-  }
-}
-
 export function SwingLibraryScreen() {
   const navigation = useNavigation();
   const { photoLibrary } = usePlatform();
 
   const handleSelect = async (asset) => {
-    assertWithinLimits(asset);
+    const limitErrorCode = getVideoLimitErrorCode(asset);
+    if (limitErrorCode) {
+      throw new AppError(limitErrorCode, `${asset.uri} exceeds a limit of SWING_VIDEO_LIMITS`);
+    }
+
     const clip = await photoLibrary.loadVideo(asset).catch((cause) => {
       throw new AppError('VIDEO_UNAVAILABLE', `Cannot load ${asset.uri}`, { cause });
     });

@@ -1,8 +1,11 @@
+import { getVideoLimitErrorCode } from '@pipit/domain/swings';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Video from 'react-native-video';
 import { ErrorBanner } from '../../components/common/ErrorBanner.js';
+import { RecordingSound } from '../../components/swings/RecordingSound.js';
+import { LIMIT_MESSAGES } from '../../components/swings/swingText.js';
 import { useSession } from '../../context/AuthContext.js';
 import {
   Button,
@@ -27,7 +30,11 @@ export function SwingReviewScreen() {
   const { clip, isRecorded } = useRoute().params;
   const { swings } = useSession();
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
+  const [limitErrorCode, setLimitErrorCode] = useState(null);
   useDiscardConfirmation(isRecorded, "This recording won't be kept.");
+
+  const handleLoad = ({ duration, naturalSize }) =>
+    setLimitErrorCode(getVideoLimitErrorCode({ ...naturalSize, durationMs: duration * 1000 }));
 
   const submission = useAction(
     async () => {
@@ -53,6 +60,7 @@ export function SwingReviewScreen() {
       <Button
         label="Analyze swing"
         isFlexible
+        isDisabled={limitErrorCode !== null}
         isLoading={submission.isRunning}
         onPress={submission.run}
       />
@@ -62,6 +70,7 @@ export function SwingReviewScreen() {
   return (
     <ThemeContext value={THEMES.dark}>
       <Screen header={<Header title="Review" />} footer={actions} isScrollable={false}>
+        {isRecorded && <RecordingSound name="end" />}
         <Column isFlexible>
           {hasPlaybackFailed ? (
             <StateView
@@ -71,6 +80,7 @@ export function SwingReviewScreen() {
             />
           ) : (
             <Video
+              testID="reviewed-clip"
               source={{ uri: clip.uri }}
               style={StyleSheet.absoluteFill}
               resizeMode="contain"
@@ -78,12 +88,16 @@ export function SwingReviewScreen() {
               muted
               mixWithOthers="mix"
               disableFocus
+              onLoad={handleLoad}
               onError={() => setHasPlaybackFailed(true)}
             />
           )}
         </Column>
         <Column gap="sm" style={styles.notes}>
-          <ErrorBanner error={submission.error} />
+          <ErrorBanner
+            error={limitErrorCode ? { code: limitErrorCode } : submission.error}
+            messages={LIMIT_MESSAGES}
+          />
           <Text variant="supporting" color="textSecondary" align="center">
             Can you see yourself head to feet, from address to finish?
           </Text>
