@@ -19,6 +19,9 @@ const MAX_SHORT_LABEL_LENGTH = 3;
 
 const useStyles = createStyleHook(({ colors }) => ({
   title: { flex: 1 },
+  inlineClub: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  stackedClub: { flex: 1, gap: 2 },
+  label: { minWidth: 44 },
   cell: { width: 50 },
   track: { height: 12, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 12, borderRadius: RADII.pill, backgroundColor: colors.text },
@@ -91,19 +94,19 @@ export function ClubTable({ clubs }) {
       </Row>
       {clubs.map((club) => (
         <Row key={club.id} accessible aria-label={describeClub(club, units)}>
-          <Column style={{ width: hasShortLabels ? 44 : 84 }}>
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} numberOfLines={2}>
+          <View style={hasShortLabels ? styles.inlineClub : styles.stackedClub}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
               {club.label}
+              {!club.active && (
+                <Text variant="caption" color="textSecondary">
+                  {'  Retired'}
+                </Text>
+              )}
             </Text>
-            {!club.active && (
-              <Text variant="caption" color="textSecondary">
-                Retired
-              </Text>
-            )}
-          </Column>
-          <Column isFlexible>
-            <DistanceBar club={club} longestM={longestM} />
-          </Column>
+            <Column isFlexible={hasShortLabels}>
+              <DistanceBar club={club} longestM={longestM} />
+            </Column>
+          </View>
           <Figure size={22} align="right" style={styles.cell}>
             {club.averageDistanceM === null ? '–' : convertDistance(club.averageDistanceM, units)}
           </Figure>

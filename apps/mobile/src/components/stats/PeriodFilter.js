@@ -2,7 +2,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import PropTypes from 'prop-types';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ChipGroup, Column, Row, SPACING } from '../../design-system/index.js';
+import { Column, Row, SegmentedControl, SPACING } from '../../design-system/index.js';
 import { DateField } from '../common/DateField.js';
 import { filterPropType } from './propTypes.js';
 
@@ -16,7 +16,7 @@ const PERIOD_OPTIONS = [
 
 const styles = StyleSheet.create({
   periods: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  periodsContent: { paddingHorizontal: SPACING.lg },
+  periodsContent: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: SPACING.lg },
   dateField: { flexGrow: 1, minWidth: 240 },
 });
 
@@ -31,7 +31,7 @@ export function PeriodFilter({ filter: { period, customStart, customEnd }, onCha
         style={styles.periods}
         contentContainerStyle={styles.periodsContent}
       >
-        <ChipGroup
+        <SegmentedControl
           label="Period"
           options={PERIOD_OPTIONS}
           value={period}

@@ -7,12 +7,12 @@ import { CourseFilter } from '../../components/stats/CourseFilter.js';
 import { PeriodFilter } from '../../components/stats/PeriodFilter.js';
 import { RoundStats } from '../../components/stats/RoundStats.js';
 import {
+  ChipGroup,
   Column,
   ListGroup,
   ListRow,
   RADII,
   Screen,
-  SegmentedControl,
   Skeleton,
   SPACING,
   StateView,
@@ -85,7 +85,7 @@ export function StatsScreen() {
     <Screen header={header} contentStyle={{ gap: SPACING.md }} onRefresh={refreshStats}>
       {canFilter && <PeriodFilter filter={filter} onChange={changeFilter} />}
       {hasBothHoleCounts && (
-        <SegmentedControl
+        <ChipGroup
           label="Round length"
           options={HOLE_COUNT_OPTIONS}
           value={filter.holeCount}
