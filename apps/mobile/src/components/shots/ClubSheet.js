@@ -43,6 +43,7 @@ export function ClubSheet({ club, onClose }) {
     onSubmit: saving.run,
   });
   const { field: typeField } = useController({ control: form.control, name: 'type' });
+  const isLabelTaken = saving.error?.code === 'CLUB_LABEL_TAKEN';
   const toggleActive = form.handleSubmit((values) =>
     saving.run({ ...values, active: !club.active }),
   );
@@ -60,6 +61,7 @@ export function ClubSheet({ club, onClose }) {
         autoCorrect={false}
         maxLength={MAX_CLUB_LABEL_LENGTH}
         enterKeyHint="done"
+        {...(isLabelTaken && { error: ERROR_MESSAGES.CLUB_LABEL_TAKEN })}
       />
       <Field label="Type">
         <ChipGroup
@@ -69,7 +71,7 @@ export function ClubSheet({ club, onClose }) {
           onChange={typeField.onChange}
         />
       </Field>
-      <ErrorBanner error={saving.error} messages={ERROR_MESSAGES} />
+      {!isLabelTaken && <ErrorBanner error={saving.error} messages={ERROR_MESSAGES} />}
       <Button label={club ? 'Save' : 'Add club'} onPress={form.submitForm} />
       {club && (
         <Button

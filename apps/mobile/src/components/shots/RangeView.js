@@ -96,6 +96,7 @@ export function RangeView({ measure: { start, end }, viewport }) {
   const distance = useLocation(({ position }) =>
     start ? convertDistance(calculateDistanceM(start, end ?? position ?? start), units) : 0,
   );
+  const hasEndPoint = useLocation(({ position }) => Boolean(end ?? position));
   const depth = clampNumber(Math.ceil(distance / MARKER_STEP) * MARKER_STEP, MIN_DEPTH, MAX_DEPTH);
   const { x, y, length } = layOutRange(viewport);
 
@@ -104,7 +105,7 @@ export function RangeView({ measure: { start, end }, viewport }) {
       <RangeDrawing depth={depth} viewport={viewport} />
       <ShotLine
         startXy={start && { x, y }}
-        endXy={{ x, y: y - length * Math.min(distance / depth, 1) }}
+        endXy={hasEndPoint ? { x, y: y - length * Math.min(distance / depth, 1) } : null}
         hasLanded={Boolean(end)}
         viewport={viewport}
       />
