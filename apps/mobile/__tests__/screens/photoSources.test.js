@@ -73,7 +73,7 @@ describe('Take a photo', () => {
     camera.permission = 'denied';
     await pressButton('Take a photo');
 
-    await pressButton('Choose from your library');
+    await pressButton('Choose from library');
     await pressButton('Photo 1');
 
     expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();

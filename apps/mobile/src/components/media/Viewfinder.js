@@ -2,20 +2,12 @@ import PropTypes from 'prop-types';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyleHook, StateView, stylePropType, useTheme } from '../../design-system/index.js';
 import { PermissionDenied } from '../common/PermissionDenied.js';
+import { cameraStatePropType } from './propTypes.js';
 
 const useStyles = createStyleHook(({ colors }) => ({
   picture: { flex: 1, overflow: 'hidden', backgroundColor: colors.hero },
   explanation: { flexGrow: 1, backgroundColor: colors.background },
 }));
-
-const cameraPropType = PropTypes.shape({
-  status: PropTypes.string,
-  isReady: PropTypes.bool,
-  isUnavailable: PropTypes.bool,
-  restartSession: PropTypes.func,
-  View: PropTypes.elementType,
-  viewProps: PropTypes.shape({}),
-});
 
 function CameraProblem({ camera, deniedMessage }) {
   if (camera.status === 'denied') {
@@ -46,7 +38,7 @@ function CameraProblem({ camera, deniedMessage }) {
 }
 
 CameraProblem.propTypes = {
-  camera: cameraPropType.isRequired,
+  camera: cameraStatePropType.isRequired,
   deniedMessage: PropTypes.string.isRequired,
 };
 
@@ -84,7 +76,7 @@ export function Viewfinder({ camera, deniedMessage, style, children }) {
 }
 
 Viewfinder.propTypes = {
-  camera: cameraPropType.isRequired,
+  camera: cameraStatePropType.isRequired,
   deniedMessage: PropTypes.string.isRequired,
   style: stylePropType,
   children: PropTypes.node,

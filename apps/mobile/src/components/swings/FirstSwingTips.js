@@ -28,7 +28,7 @@ export function FirstSwingTips() {
         <ListRow
           icon="timer-outline"
           title="Swing after the long beep"
-          subtitle="A countdown gives you time to walk to the ball. Hold your finish."
+          subtitle="Turn the volume up. There's time to walk to the ball. Hold your finish."
         />
       </ListGroup>
     </Column>

@@ -17,13 +17,14 @@ export const DEFAULT_RECORDING_OPTIONS = {
 };
 
 /** Where to put the phone, and a button that steps through the values of each option. */
-export function RecordingOptions({ options, onChange }) {
+export function RecordingOptions({ options, isDisabled, onChange }) {
   const { cameraView, handedness, countdownSeconds } = options;
 
   const buildButtonProps = (name, values) => ({
     variant: 'hero',
     isCompact: true,
     isFlexible: true,
+    isDisabled,
     onPress: () =>
       onChange({ ...options, [name]: values[(values.indexOf(options[name]) + 1) % values.length] }),
   });
@@ -62,5 +63,6 @@ RecordingOptions.propTypes = {
     handedness: PropTypes.oneOf(Object.keys(HANDEDNESS_LABELS)),
     countdownSeconds: PropTypes.oneOf(COUNTDOWN_SECONDS),
   }).isRequired,
+  isDisabled: PropTypes.bool.isRequired,
   onChange: PropTypes.func.isRequired,
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
+import { CameraSwitchButton } from '../../components/media/CameraSwitchButton.js';
 import { Viewfinder } from '../../components/media/Viewfinder.js';
 import {
   Button,
@@ -46,7 +47,7 @@ export function PhotoCardCameraScreen() {
 
   const footer = camera.isUnavailable && (
     <Button
-      label="Choose from your library"
+      label="Choose from library"
       icon="images-outline"
       variant="secondary"
       isFlexible
@@ -79,16 +80,7 @@ export function PhotoCardCameraScreen() {
             <View style={styles.shutterDisc} />
           </Touchable>
           <Row justify="center" isFlexible>
-            {camera.canSwitchPosition && (
-              <Button
-                label={camera.position === 'back' ? 'Use the front camera' : 'Use the back camera'}
-                icon="camera-reverse-outline"
-                variant="hero"
-                isIconOnly
-                isDisabled={capture.isRunning}
-                onPress={camera.switchPosition}
-              />
-            )}
+            <CameraSwitchButton camera={camera} isDisabled={capture.isRunning} />
           </Row>
         </Row>
       )}

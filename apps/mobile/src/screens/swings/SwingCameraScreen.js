@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import KeepAwake from '@sayem314/react-native-keep-awake';
+import { CameraSwitchButton } from '../../components/media/CameraSwitchButton.js';
 import { Viewfinder } from '../../components/media/Viewfinder.js';
 import { FramingGuide } from '../../components/swings/FramingGuide.js';
 import { RecordButton } from '../../components/swings/RecordButton.js';
@@ -40,7 +41,6 @@ export function SwingCameraScreen() {
   );
   const isAvailable = !camera.isUnavailable;
   const isIdle = remainingSeconds === null;
-  const isFrontCamera = camera.position === 'front';
   const libraryButtonProps = {
     label: 'Choose from library',
     icon: 'images-outline',
@@ -64,50 +64,41 @@ export function SwingCameraScreen() {
           <FramingGuide
             cameraView={options.cameraView}
             handedness={options.handedness}
-            isMirrored={isFrontCamera}
+            isMirrored={camera.position === 'front'}
           />
         )}
         {isIdle && (
           <Row justify="center" style={styles.tip}>
-            <Badge icon="volume-high" label="Volume up. Swing after the long beep." tone="hero" />
+            <Badge icon="volume-high" label="Swing after the long beep" tone="hero" />
           </Row>
         )}
         {!isIdle && <RecordingCue remainingSeconds={remainingSeconds} />}
       </Viewfinder>
-      {isAvailable && isIdle && (
+      {isAvailable && (
         <Column gap="md" style={styles.controls}>
-          <RecordingOptions options={options} onChange={setOptions} />
+          <RecordingOptions options={options} isDisabled={!isIdle} onChange={setOptions} />
           <Row>
             <Row isFlexible>
-              <Button {...libraryButtonProps} variant="hero" isIconOnly />
+              <Button {...libraryButtonProps} variant="hero" isIconOnly isDisabled={!isIdle} />
             </Row>
-            <RecordButton
-              label="Start countdown"
-              isDisabled={!camera.isReady}
-              onPress={() => startCountdown(options.countdownSeconds)}
-            />
+            {isIdle ? (
+              <RecordButton
+                label="Start countdown"
+                isDisabled={!camera.isReady}
+                onPress={() => startCountdown(options.countdownSeconds)}
+              />
+            ) : (
+              <RecordButton
+                label={remainingSeconds > 0 ? 'Cancel countdown' : 'Stop recording'}
+                isActive
+                onPress={remainingSeconds > 0 ? cancelCountdown : stopRecording}
+              />
+            )}
             <Row justify="flex-end" isFlexible>
-              {camera.canSwitchPosition && (
-                <Button
-                  label={isFrontCamera ? 'Use the back camera' : 'Use the front camera'}
-                  icon="camera-reverse-outline"
-                  variant="hero"
-                  isIconOnly
-                  onPress={camera.switchPosition}
-                />
-              )}
+              <CameraSwitchButton camera={camera} isDisabled={!isIdle} />
             </Row>
           </Row>
         </Column>
-      )}
-      {!isIdle && (
-        <Row justify="center" style={styles.controls}>
-          <RecordButton
-            label={remainingSeconds > 0 ? 'Cancel countdown' : 'Stop recording'}
-            isActive
-            onPress={remainingSeconds > 0 ? cancelCountdown : stopRecording}
-          />
-        </Row>
       )}
     </Screen>
   );
