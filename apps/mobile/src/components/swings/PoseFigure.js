@@ -9,21 +9,21 @@ import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { BRAND_COLORS } from '../../design-system/index.js';
+import { buildLinePath } from '../../utils/svgPaths.js';
 import { skeletonPropType } from './propTypes.js';
 
 const HEAD_RADIUS_TORSO_LENGTHS = 0.22;
 const LINE_UNIT_TORSO_LENGTHS = 0.016;
 const MARKED_JOINTS = SKELETON_JOINTS.filter((joint) => !/head|Toe/.test(joint));
 
-function buildLinePath(start, end) {
-  return `M${start.x} ${start.y}L${end.x} ${end.y}`;
-}
-
 /** Returns a vertical line through the hips at address, against which sway and slide show. */
 function buildGuidePath(addressPose) {
   const { x } = getJointCenter(addressPose, 'Hip');
   const groundY = getJointCenter(addressPose, 'Toe').y;
-  return buildLinePath({ x, y: addressPose.head.y }, { x, y: groundY });
+  return buildLinePath([
+    { x, y: addressPose.head.y },
+    { x, y: groundY },
+  ]);
 }
 
 /**
@@ -35,7 +35,7 @@ export function PoseFigure({ skeleton, timeMs, addressMs, impactMs = Infinity, c
   const addressPose = interpolatePose(skeleton, addressMs);
   const headRadius = HEAD_RADIUS_TORSO_LENGTHS * getTorsoLength(addressPose);
   const lineUnit = LINE_UNIT_TORSO_LENGTHS * getTorsoLength(addressPose);
-  const bonePaths = SKELETON_BONES.map(([start, end]) => buildLinePath(pose[start], pose[end]));
+  const bonePaths = SKELETON_BONES.map(([start, end]) => buildLinePath([pose[start], pose[end]]));
   const ball = timeMs <= impactMs && addressPose.clubHead;
   const body = (
     <>
@@ -62,7 +62,7 @@ export function PoseFigure({ skeleton, timeMs, addressMs, impactMs = Infinity, c
         />
         {pose.clubHead && (
           <Path
-            d={buildLinePath(getJointCenter(pose, 'Wrist'), pose.clubHead)}
+            d={buildLinePath([getJointCenter(pose, 'Wrist'), pose.clubHead])}
             stroke={BRAND_COLORS.feather}
             strokeWidth={2 * lineUnit}
           />

@@ -1,3 +1,5 @@
+import { clampNumber } from '@pipit/domain/common';
+
 // A crop is `{ zoom, centerX, centerY }`. At zoom 1 the photo just covers its viewport, and the
 // center is the point of the photo, in fractions of its size, that lies in the viewport's middle.
 // It holds no length, so one crop serves the editor, the thumbnails and the rendered image.
@@ -12,7 +14,7 @@ export function calculatePhotoBounds(photo, viewport, { zoom, centerX, centerY }
   const width = photo.width * scale;
   const height = photo.height * scale;
   const calculateOffset = (viewportLength, length, center) =>
-    Math.min(0, Math.max(viewportLength - length, viewportLength / 2 - center * length));
+    clampNumber(viewportLength / 2 - center * length, viewportLength - length, 0);
 
   return {
     left: calculateOffset(viewport.width, width, centerX),
@@ -34,7 +36,7 @@ export function moveCrop(photo, viewport, crop, { changeX, changeY }) {
 
 /** Returns `crop` magnified by `scaleChange` around the viewport's point `focalX`, `focalY`. */
 export function zoomCrop(photo, viewport, crop, { scaleChange, focalX, focalY }) {
-  const zoom = Math.min(MAX_ZOOM, Math.max(1, crop.zoom * scaleChange));
+  const zoom = clampNumber(crop.zoom * scaleChange, 1, MAX_ZOOM);
   const factor = zoom / crop.zoom;
   const { left, top, width, height } = calculatePhotoBounds(photo, viewport, crop);
   return {
