@@ -4,7 +4,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'spineTiltAtAddress',
     phaseName: 'address',
-    label: 'Spine tilt',
+    label: 'Spine tilt toward the target',
     metric: METRICS.spineTilt,
     range: { min: -12, max: 2 },
     goodTitle: 'Balanced setup',
@@ -23,7 +23,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'hipShiftAtTakeaway',
     phaseName: 'takeaway',
-    label: 'Hip shift',
+    label: 'Hips toward the target',
     metric: METRICS.hipShift,
     range: { min: -0.18, max: 0.01 },
     goodTitle: 'Quiet hips as you start back',
@@ -41,7 +41,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'hipShiftAtTop',
     phaseName: 'top',
-    label: 'Hip shift',
+    label: 'Hips toward the target',
     metric: METRICS.hipShift,
     range: { min: -0.16, max: 0.09 },
     goodTitle: 'Hips stay centered',
@@ -60,7 +60,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'headShiftAtTop',
     phaseName: 'top',
-    label: 'Head shift',
+    label: 'Head toward the target',
     metric: METRICS.headShift,
     range: { min: -0.31, max: 0.08 },
     goodTitle: 'Head stays steady',
@@ -78,7 +78,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'spineTiltAtTop',
     phaseName: 'top',
-    label: 'Spine tilt',
+    label: 'Spine tilt toward the target',
     metric: METRICS.spineTilt,
     range: { min: -16, max: 2 },
     goodTitle: 'Good spine tilt at the top',
@@ -96,7 +96,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'hipShiftAtDownswing',
     phaseName: 'downswing',
-    label: 'Hip shift',
+    label: 'Hips toward the target',
     metric: METRICS.hipShift,
     range: { min: -0.07, max: 0.21 },
     goodTitle: 'Hips in position on the way down',
@@ -114,7 +114,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'hipShiftAtImpact',
     phaseName: 'impact',
-    label: 'Hip shift',
+    label: 'Hips toward the target',
     metric: METRICS.hipShift,
     range: { min: 0.03, max: 0.45 },
     goodTitle: 'Good hip position at impact',
@@ -132,7 +132,7 @@ export const FACE_ON_CHECKS = [
   {
     id: 'headShiftAtImpact',
     phaseName: 'impact',
-    label: 'Head shift',
+    label: 'Head toward the target',
     metric: METRICS.headShift,
     range: { min: -0.3, max: 0.12 },
     goodTitle: 'Head holds its place through impact',

@@ -24,6 +24,8 @@ export const LIMIT_MESSAGES = {
   VIDEO_RESOLUTION_TOO_HIGH: 'That video is sharper than 4K. Film in 4K or lower.',
 };
 
+const UPLOAD_MESSAGES = { NETWORK_ERROR: 'It uploads by itself when you have signal.' };
+
 const ANALYSIS_FAILURES = {
   [SWING_FAILURE_CODES.noPerson]: {
     icon: 'person-outline',
@@ -38,7 +40,7 @@ const ANALYSIS_FAILURES = {
   [SWING_FAILURE_CODES.noCompleteSwing]: {
     icon: 'golf-outline',
     title: 'No full swing found',
-    advice: 'Start your swing as soon as the countdown ends, and hold your finish for a moment.',
+    advice: 'Start your swing right after the long beep, and hold your finish for a moment.',
   },
   [SWING_FAILURE_CODES.unreadableVideo]: {
     icon: 'videocam-off-outline',
@@ -64,7 +66,7 @@ export function describeFailure({ failureCode, isLocal }) {
     return {
       icon: 'cloud-offline-outline',
       title: 'Upload failed',
-      advice: `${getErrorMessage({ code: failureCode })} Your video is safe on this phone.`,
+      advice: `Your video is safe on this phone. ${getErrorMessage({ code: failureCode }, UPLOAD_MESSAGES)}`,
       isVideoAtFault: false,
     };
   }
@@ -90,7 +92,7 @@ const UNITS = {
   ratio: { formatValue: (value) => value.toFixed(1), description: 'backswing to downswing time' },
   torsoLengths: {
     formatValue: (value) => `${Math.round(value * 100)}%`,
-    description: "as a share of your torso's length",
+    description: 'in % of torso length',
   },
 };
 
