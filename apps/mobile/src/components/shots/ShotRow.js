@@ -23,7 +23,7 @@ import { ClubPicker } from './ClubPicker.js';
 import { DistanceFigure } from './DistanceFigure.js';
 
 /** A list row for a shot. Pressing it offers to change the club or delete the shot. */
-export function ShotRow({ shot }) {
+export function ShotRow({ shot, isDateShown = false }) {
   const { shotStore } = useSession().shots;
   const { askConfirmation } = useFeedback();
   const { units } = useUser();
@@ -53,7 +53,7 @@ export function ShotRow({ shot }) {
     <>
       <ListRow
         title={club?.label ?? 'No club'}
-        subtitle={joinDetails(formatDay(shot.createdAt), formatTime(shot.createdAt))}
+        subtitle={joinDetails(isDateShown && formatDay(shot.createdAt), formatTime(shot.createdAt))}
         trailing={
           <Column align="flex-end">
             <DistanceFigure distanceM={shot.distanceM} />
@@ -95,4 +95,5 @@ ShotRow.propTypes = {
     elevDiffM: PropTypes.number,
     createdAt: PropTypes.string,
   }).isRequired,
+  isDateShown: PropTypes.bool,
 };

@@ -34,7 +34,7 @@ export function ShotsScreen() {
       {hasShots && (
         <CardList
           items={shots.data}
-          renderItem={(shot) => <ShotRow shot={shot} />}
+          renderItem={(shot) => <ShotRow shot={shot} isDateShown={!roundId} />}
           ListHeaderComponent={<StaleDataBanner query={shots} subject="your shots" isListHeader />}
           onEndReached={shots.loadNextPage}
           onRefresh={shots.refetch}
