@@ -30,9 +30,12 @@ async function startRecording() {
   return device;
 }
 
-function listPlayingSounds() {
-  return screen
-    .queryAllByTestId('sound', { includeHiddenElements: true })
+/** Loads each mounted sound, and returns the file names of those that then play. */
+async function listPlayingSounds() {
+  const sounds = screen.queryAllByTestId('sound', { includeHiddenElements: true });
+  await act(() => sounds.forEach(({ props }) => props.onLoad()));
+  return sounds
+    .filter(({ props }) => !props.paused)
     .map(({ props }) => props.source.uri.testUri.split('/').at(-1));
 }
 
@@ -72,7 +75,7 @@ describe('recording a swing', () => {
 
     await advanceSeconds(secondCount);
 
-    expect(listPlayingSounds()).toEqual(expectedSounds);
+    expect(await listPlayingSounds()).toEqual(expectedSounds);
   });
 
   test('gives no signal to swing before the camera is recording', async () => {
@@ -90,7 +93,7 @@ describe('recording a swing', () => {
     await pressButton('Stop recording');
 
     await screen.findByText('Review');
-    expect(listPlayingSounds()).toEqual(['end.mp4']);
+    expect(await listPlayingSounds()).toEqual(['end.mp4']);
   });
 
   test('does not record after a cancelled countdown', async () => {

@@ -18,12 +18,12 @@ const useStyles = createStyleHook(({ colors }) => ({
 /** The countdown and then the signal to swing, over a viewfinder, seen and heard from the ball. */
 export function RecordingCue({ remainingSeconds }) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
 
   return remainingSeconds > 0 ? (
     <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.countdown]}>
       <Figure
-        size={width * 0.7}
+        size={Math.min(width * 0.7, height * 0.3)}
         color="onHero"
         role="timer"
         style={styles.shadow}
@@ -39,7 +39,7 @@ export function RecordingCue({ remainingSeconds }) {
   ) : (
     <Column style={[StyleSheet.absoluteFill, styles.recording]}>
       <Figure
-        size={width * 0.24}
+        size={Math.min(width * 0.24, height * 0.1)}
         color="onAccent"
         align="center"
         role="alert"

@@ -7,7 +7,7 @@ const COUNTDOWN_SECONDS = [10, 15, 3];
 const HANDEDNESS_LABELS = { right: 'Righty', left: 'Lefty' };
 const PLACEMENT_HINTS = {
   'face-on': 'Phone at hip height, facing your chest.',
-  'down-the-line': 'Phone behind your hands, facing the target.',
+  'down-the-line': 'Phone behind you, facing the target.',
 };
 
 export const DEFAULT_RECORDING_OPTIONS = {

@@ -16,17 +16,19 @@ export const AUDIBLE_COUNTDOWN_SECONDS = 3;
 
 /** Plays the sound `name` once when mounted, over any music and despite an iPhone's silent switch. */
 export function RecordingSound({ name }) {
-  const [hasEnded, setHasEnded] = useState(false);
+  const [status, setStatus] = useState('loading');
 
-  return hasEnded ? null : (
+  return status === 'ended' ? null : (
     <Video
       testID="sound"
       source={SOURCES[name]}
       style={{ position: 'absolute', width: 0, height: 0 }}
+      paused={status === 'loading'}
       ignoreSilentSwitch="ignore"
       mixWithOthers="mix"
       disableFocus
-      onEnd={() => setHasEnded(true)}
+      onLoad={() => setStatus('playing')}
+      onEnd={() => setStatus('ended')}
     />
   );
 }
