@@ -9,7 +9,7 @@ import { REPOSITORY_ROOT } from './paths.js';
 const MAX_BYTECODE_BYTES = 5_000_000;
 const LISTED_PACKAGE_COUNT = 8;
 const ALLOWED_SOURCE_PATTERN =
-  /^(node_modules\/|apps\/mobile\/(src\/|\w+\.js$)|packages\/domain\/(?!tests\/))/;
+  /^(node_modules\/|apps\/mobile\/(src\/|assets\/|\w+\.js$)|packages\/domain\/(?!tests\/))/;
 const LOCAL_ADDRESS_PATTERN = /localhost|127\.0\.0\.1|10\.0\.2\.2/;
 
 const HERMESC_PATH = path.join(
