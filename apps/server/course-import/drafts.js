@@ -1,6 +1,6 @@
 import findTimeZone from '@photostructure/tz-lookup';
 import { createTextSchema, latitudeSchema, longitudeSchema, sumBy } from '@pipit/domain/common';
-import { DEFAULT_TEE_SET, MAX_COURSE_NAME_LENGTH } from '@pipit/domain/courses';
+import { DEFAULT_TEE_SET, hasStrokeIndexes, MAX_COURSE_NAME_LENGTH } from '@pipit/domain/courses';
 import { z } from 'zod';
 
 export const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
@@ -67,7 +67,9 @@ export function convertDraftToCourse(draft) {
     lng,
     holeCount: holes.length || null,
     par: sumBy(holes, (hole) => hole.par) || null,
+    isOwn: false,
     hasImportedPars: holes.length > 0,
+    hasImportedStrokeIndexes: hasStrokeIndexes(holes),
     hasMap,
     hasVideo: false,
     hasCheckin: draft.hasCheckin,

@@ -179,5 +179,7 @@ export function importCourses({ database }, plan, reportProgress) {
 /** Returns one of the `importedCourses` of `importCourses` in the shape of `GET /courses/:id`. */
 export async function getImportedCourse(dependencies, { status, draft }) {
   const isCatalogEntry = status !== 'kept' && draft.holes.length === 0;
-  return isCatalogEntry ? convertDraftToCourse(draft) : getCourse(dependencies, null, draft.id);
+  return isCatalogEntry
+    ? convertDraftToCourse(draft)
+    : { ...(await getCourse(dependencies, null, draft.id)), isOwn: false };
 }
