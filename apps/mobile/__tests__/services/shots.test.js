@@ -28,6 +28,11 @@ function getLocalShot() {
   return session.shots.shotStore.getShot(SHOT_ID);
 }
 
+async function syncShots(options) {
+  await session.shots.shotStore.downloadShots(options);
+  await session.outbox.flush();
+}
+
 function reconnectDevice() {
   device.setOnline(true);
   return session.outbox.flush();
@@ -137,28 +142,29 @@ describe('downloading shots', () => {
   test('removes a shot that another phone deleted', async () => {
     await addSyncedShot();
     device.serverShots.clear();
+    device.api.addRoute('PUT /shots/:id', () => throwApiError(410, 'SHOT_DELETED'));
 
-    await session.shots.shotStore.downloadShots();
+    await syncShots();
 
     expect(getLocalShot()).toBeUndefined();
   });
 
-  test('keeps a shot that is older than the downloaded page', async () => {
+  test('does not upload again a shot that is older than the downloaded page', async () => {
     await addSyncedShot();
     const items = [buildShot('newer', { createdAt: '2021-01-01T00:00:00.000Z' })];
     device.api.addRoute('GET /shots', () => ({ items, nextCursor: 'next' }));
 
-    await session.shots.shotStore.downloadShots();
+    await syncShots();
 
-    expect(getLocalShot()).toBeDefined();
+    expect(device.api.listRequests('PUT /shots/:id')).toHaveLength(1);
   });
 
-  test("keeps a practice shot when one round's shots are downloaded", async () => {
+  test("does not upload again a practice shot when one round's shots are downloaded", async () => {
     await addSyncedShot();
 
-    await session.shots.shotStore.downloadShots({ roundId: ROUND_SETUP.id });
+    await syncShots({ roundId: ROUND_SETUP.id });
 
-    expect(getLocalShot()).toBeDefined();
+    expect(device.api.listRequests('PUT /shots/:id')).toHaveLength(1);
   });
 
   test('keeps a shot that was saved while the response was in transit', async () => {
@@ -173,5 +179,40 @@ describe('downloading shots', () => {
     await downloadAround(() => session.shots.shotStore.deleteShot(getLocalShot()));
 
     expect(getLocalShot()).toBeUndefined();
+  });
+});
+
+describe('after the server is restored from a backup', () => {
+  test('uploads a lost shot with its lost round', async () => {
+    await addSyncedShot({ roundId: ROUND_SETUP.id });
+    device.serverShots.clear();
+    device.serverRounds.clear();
+
+    await syncShots();
+
+    expect(device.serverShots.get(SHOT_ID).roundId).toBe(ROUND_SETUP.id);
+  });
+
+  test('uploads a lost retag', async () => {
+    await addSyncedShot({ clubId: '7i' });
+    const backupShot = device.serverShots.get(SHOT_ID);
+    await session.shots.shotStore.retagShot(SHOT_ID, '8i');
+    await session.outbox.flush();
+    device.serverShots.set(SHOT_ID, backupShot);
+
+    await syncShots();
+
+    expect(device.serverShots.get(SHOT_ID).clubId).toBe('8i');
+  });
+
+  test('uploads a lost club', async () => {
+    await session.shots.clubStore.saveClub('lob', { label: 'LW', type: 'wedge' });
+    await session.outbox.flush();
+    device.serverClubs.delete('lob');
+
+    await session.shots.clubStore.downloadClubs();
+    await session.outbox.flush();
+
+    expect(device.serverClubs.get('lob').label).toBe('LW');
   });
 });

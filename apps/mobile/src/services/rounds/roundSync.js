@@ -25,10 +25,13 @@ export function createRoundSync({ api, outbox, courseStore, roundStore }) {
   const onDeleted = (entry) => roundStore.removeRound(entry.groupId);
   const onAcknowledged = (entry, serverRound) => roundStore.mergeServerRound(serverRound);
 
-  async function uploadMissingRound(entry, error) {
-    if (error.code === 'ROUND_NOT_FOUND' && getLocalRound(entry.groupId)) {
-      await roundStore.uploadRound(entry.groupId);
+  /** Queues the round of a refused `entry` if only the phone has it, and returns whether it did. */
+  async function uploadMissingRound({ groupId }, error) {
+    const isMissing = error.code === 'ROUND_NOT_FOUND' && getLocalRound(groupId) !== undefined;
+    if (isMissing) {
+      await roundStore.uploadRound(groupId);
     }
+    return isMissing;
   }
 
   async function uploadMissingCourse(entry, error) {
@@ -112,5 +115,5 @@ export function createRoundSync({ api, outbox, courseStore, roundStore }) {
     );
   }
 
-  return { downloadRound, reconcileRounds };
+  return { downloadRound, reconcileRounds, uploadMissingRound };
 }

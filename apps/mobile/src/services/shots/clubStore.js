@@ -32,7 +32,7 @@ function assertClubAllowed(club, otherClubs) {
 
 /** Opens the club bag stored on this phone. Each club has the server's all-time distances. */
 export async function openClubStore(core) {
-  const clubs = await openCollection(core, 'club:');
+  const clubs = await openCollection(core, 'club:', buildClubEntry);
   core.outbox.registerOperation('saveClub', {
     onAcknowledged: (entry, serverClub) => clubs.mergeServerItem(serverClub),
   });

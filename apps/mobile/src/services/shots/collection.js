@@ -4,9 +4,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 /**
  * Opens the phone's copy of a server list whose items have `id` and `updatedAt`, stored under
- * `keyPrefix`. `store` holds `{ itemsById }`. The outbox entries of an item carry its `itemId`.
+ * `keyPrefix`. `store` holds `{ itemsById }`. The outbox entries of an item carry its `itemId`,
+ * and `buildSaveEntry(item)` returns the one that uploads it.
  */
-export async function openCollection({ recordStore, outbox }, keyPrefix) {
+export async function openCollection({ recordStore, outbox }, keyPrefix, buildSaveEntry) {
   const storedItems = (await recordStore.readRecords(keyPrefix)).filter((item) => item.updatedAt);
   const store = createStore(() => ({
     itemsById: Object.fromEntries(storedItems.map((item) => [item.id, item])),
@@ -21,7 +22,7 @@ export async function openCollection({ recordStore, outbox }, keyPrefix) {
       ...savedItems.map((item) => [keyPrefix + item.id, item]),
       ...removedIds.map((id) => [keyPrefix + id, null]),
     ]);
-    if (Object.keys(records).length === 0) {
+    if (Object.keys(records).length === 0 && entries.length === 0) {
       return;
     }
 
@@ -46,21 +47,28 @@ export async function openCollection({ recordStore, outbox }, keyPrefix) {
   }
 
   function comparePage(page, isCovered, editedIds) {
-    const serverIds = new Set(page.items.map((item) => item.id));
+    const serverItemsById = new Map(page.items.map((item) => [item.id, item]));
+    const isAheadOfServer = (item) =>
+      serverItemsById.has(item.id)
+        ? item.updatedAt > serverItemsById.get(item.id).updatedAt
+        : isCovered(item, page);
+    const unsentItems = listItems().filter(
+      (item) => !editedIds.has(item.id) && isAheadOfServer(item),
+    );
+    const localIds = new Set([...editedIds, ...unsentItems.map((item) => item.id)]);
+
     return {
       savedItems: page.items.filter(
-        (item) => !editedIds.has(item.id) && !shallow(item, getItem(item.id)),
+        (item) => !localIds.has(item.id) && !shallow(item, getItem(item.id)),
       ),
-      removedIds: listItems()
-        .filter((item) => !editedIds.has(item.id) && !serverIds.has(item.id))
-        .filter((item) => isCovered(item, page))
-        .map((item) => item.id),
+      entries: unsentItems.map(buildSaveEntry),
     };
   }
 
   /**
-   * Stores and returns the page from `fetchPage`. A stored item that it lacks is removed if
-   * `isCovered(item, page)`. An item with a write that the response may predate stays as it is.
+   * Stores and returns the page from `fetchPage`. An item with a write that the response may
+   * predate stays as it is. A stored item is uploaded again if the page has an older copy, or lacks
+   * it although `isCovered(item, page)`: a restored server takes it back, and a deleted one gets 410.
    */
   async function downloadPage(fetchPage, isCovered = () => true) {
     const editedIds = new Set();

@@ -16,8 +16,8 @@ function buildBaseEntry({ id, roundId }) {
   };
 }
 
-function buildSaveChanges(shot) {
-  const entry = {
+function buildSaveEntry(shot) {
+  return {
     ...buildBaseEntry(shot),
     operation: 'saveShot',
     parentGroupId: shot.clubId,
@@ -25,7 +25,10 @@ function buildSaveChanges(shot) {
     optionalFields: ['clubId'],
     label: 'Your measured shot',
   };
-  return { savedItems: [shot], entries: [entry] };
+}
+
+function buildSaveChanges(shot) {
+  return { savedItems: [shot], entries: [buildSaveEntry(shot)] };
 }
 
 function buildDeletionChanges(shot) {
@@ -40,8 +43,8 @@ function buildDeletionChanges(shot) {
 
 /** Opens the shots stored on this phone: those measured on it, and the pages downloaded so far. */
 export async function openShotStore(core) {
-  const { api, outbox, roundStore } = core;
-  const shots = await openCollection(core, 'shot:');
+  const { api, outbox, roundStore, roundSync } = core;
+  const shots = await openCollection(core, 'shot:', buildSaveEntry);
 
   function removeShotsOfDeletedRounds() {
     const getChanges = () => ({
@@ -61,6 +64,15 @@ export async function openShotStore(core) {
         savedItems: shot?.clubId === request.data.clubId ? [{ ...shot, clubId: null }] : [],
       };
     });
+  }
+
+  async function retryAfterMissingRound(entry, error) {
+    if (await roundSync.uploadMissingRound(entry, error)) {
+      await shots.changeItems(() => {
+        const shot = shots.getItem(entry.itemId);
+        return shot && buildSaveChanges(shot);
+      });
+    }
   }
 
   function addShot(shotId, input) {
@@ -94,6 +106,7 @@ export async function openShotStore(core) {
     onAcknowledged: (entry, serverShot) => shots.mergeServerItem(serverShot),
     onDeleted: (entry) => shots.changeItems(() => ({ removedIds: [entry.itemId] })),
     onReferenceRefused: removeRefusedClub,
+    onRefused: retryAfterMissingRound,
   });
   roundStore.store.subscribe((state, previous) => {
     if (state.deletedRoundIds !== previous.deletedRoundIds) {
