@@ -13,6 +13,12 @@ export function assertFfmpegInstalled() {
   }
 }
 
+export function assertFfmpegConvertsHdr() {
+  if (!spawnSync('ffmpeg', ['-filters']).stdout.includes(' zscale ')) {
+    throw new Error('ffmpeg has no zscale filter. Put a build with libzimg on PATH.');
+  }
+}
+
 export function findChromium() {
   const installedPaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     CHROMIUM_NAMES.map((name) => path.join(directory, name)),
