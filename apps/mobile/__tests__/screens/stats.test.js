@@ -1,6 +1,8 @@
 import { buildCard } from '@pipit/domain/rounds';
 import { calculateRoundStats } from '@pipit/domain/stats';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildClub, createShotDevice } from '../support/fakeShotRoutes.js';
 import { chooseOption, pressButton, renderApp, restartApp } from '../support/renderApp.js';
 import { storeRound } from '../support/testSession.js';
@@ -90,6 +92,32 @@ describe('periods', () => {
     await fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2027, 2, 14, 23, 30));
 
     expect(getLastQuery()).toMatchObject({ startDate: '2027-03-14', endDate: '2027-03-14' });
+  });
+});
+
+describe('the trend chart', () => {
+  test.each([
+    [0, /^Total 36,/],
+    [180, /^Total 45,/],
+    [300, /^Total 54,/],
+  ])('opens the round nearest to a tap at x = %d', async (x, expectedLabel) => {
+    for (const strokes of [4, 5, 6]) {
+      await storeRound(device, {
+        id: `round-${strokes}`,
+        holeCount: 9,
+        strokesByHole: Array(9).fill(strokes),
+        status: 'finished',
+      });
+    }
+    await openStats();
+    await fireEvent(await screen.findByTestId('trend-chart'), 'layout', {
+      nativeEvent: { layout: { width: 340 } },
+    });
+
+    const touches = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x }));
+    await act(() => fireGestureHandler(getByGestureTestId('trend-gesture'), touches));
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 });
 

@@ -1,3 +1,4 @@
+import { clampNumber } from '@pipit/domain/common';
 import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -19,22 +20,25 @@ const MARGIN_STROKES = 2;
 export function TrendChart({ trend, onOpenRound }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  // The chart selects a point on touch-down, also when a scroll begins, so only a tap opens it.
-  const touchedPointRef = useRef(null);
+  const [touchedIndex, setTouchedIndex] = useState();
+  const plotRef = useRef(null);
+
+  // The chart's own selection reads `locationX`, which on iOS is relative to the touched SVG group.
+  function findNearestIndex({ x }) {
+    const fraction = (x - plotRef.current.x) / plotRef.current.width;
+    return Math.round(clampNumber(fraction, 0, 1) * (trend.length - 1));
+  }
+
   const tapGesture = useTapGesture({
     maxDistance: MAX_TAP_MOVEMENT,
-    onActivate: () => touchedPointRef.current && onOpenRound(touchedPointRef.current.roundId),
+    onBegin: (touch) => setTouchedIndex(findNearestIndex(touch)),
+    onActivate: (touch) => onOpenRound(trend[findNearestIndex(touch)].roundId),
+    onFinalize: () => setTouchedIndex(undefined),
+    testID: 'trend-gesture',
   });
-  const interaction = {
-    selectionPersistence: 'whileActive',
-    onSelect({ index }) {
-      touchedPointRef.current = trend[index];
-    },
-    onDeselect({ reason }) {
-      if (reason === 'outsidePress') {
-        touchedPointRef.current = null;
-      }
-    },
+
+  const handleChartLayout = ({ rects }) => {
+    plotRef.current = rects.find((rect) => rect.kind === 'plot');
   };
 
   const scores = trend.map((point) => point.strokes);
@@ -76,7 +80,8 @@ export function TrendChart({ trend, onOpenRound }) {
             labelStrategy="skip"
             labelMinGap={32}
             formatXLabel={(roundId, index) => formatDate(trend[index].startedAt, datePattern)}
-            interaction={interaction}
+            selectedIndex={touchedIndex}
+            onLayoutDebug={handleChartLayout}
             theme={{
               background: colors.surface,
               plotBackground: colors.surface,
