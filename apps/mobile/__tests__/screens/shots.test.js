@@ -42,6 +42,17 @@ describe('the list of shots', () => {
     await waitFor(() => expect(device.serverShots.size).toBe(0));
   });
 
+  test('confirms a deletion in the open modal, because iOS cannot swap one for another', async () => {
+    const listModals = () => screen.container.queryAll((element) => element.type === 'Modal');
+    await openFromStats('Your shots');
+    await pressButton(/^7i/);
+    const [modal] = listModals();
+
+    await pressButton('Delete shot');
+
+    expect(listModals().map((element) => element === modal)).toEqual([true]);
+  });
+
   test("shows only a round's own shots on its summary", async () => {
     await storeRound(device, { status: 'abandoned' });
     device.serverShots.set('shot-2', buildShot('shot-2', { roundId: ROUND_SETUP.id }));

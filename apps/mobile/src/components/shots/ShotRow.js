@@ -1,7 +1,6 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useSession } from '../../context/AuthContext.js';
-import { useFeedback } from '../../context/FeedbackContext.js';
 import {
   Badge,
   Button,
@@ -11,6 +10,7 @@ import {
   Row,
   Sheet,
   SPACING,
+  Text,
 } from '../../design-system/index.js';
 import { useClubsById } from '../../hooks/shots/useClubs.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -25,29 +25,47 @@ import { DistanceFigure } from './DistanceFigure.js';
 /** A list row for a shot. Pressing it offers to change the club or delete the shot. */
 export function ShotRow({ shot, isDateShown = false }) {
   const { shotStore } = useSession().shots;
-  const { askConfirmation } = useFeedback();
   const { units } = useUser();
   const club = useClubsById()[shot.clubId];
   const isUnsynced = useOutbox(({ entries }) => entries.some(({ itemId }) => itemId === shot.id));
-  const [isEditing, setIsEditing] = useState(false);
+  // 'club', 'deletion' or null. Both steps use one sheet: iOS cannot present one while another closes.
+  const [sheetStep, setSheetStep] = useState(null);
+  const closeSheet = () => setSheetStep(null);
   const distanceText = formatDistance(shot.distanceM, units);
 
   const retagging = useAction((clubId) => {
-    setIsEditing(false);
+    closeSheet();
     return shotStore.retagShot(shot.id, clubId);
   });
-  const deletion = useAction(async () => {
-    setIsEditing(false);
-    const isConfirmed = await askConfirmation({
-      title: 'Delete this shot?',
-      message: `Your ${distanceText} shot will be gone for good, and won't count toward your club distances.`,
-      confirmLabel: 'Delete shot',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await shotStore.deleteShot(shot);
-    }
+  const deletion = useAction(() => {
+    closeSheet();
+    return shotStore.deleteShot(shot);
   });
+
+  const clubStep = (
+    <>
+      <Field label="Club" hint="Only shots with a club count toward your club distances.">
+        <ClubPicker clubId={shot.clubId} onChange={retagging.run} />
+      </Field>
+      <Button
+        label="Delete shot"
+        icon="trash-outline"
+        variant="dangerLink"
+        onPress={() => setSheetStep('deletion')}
+      />
+    </>
+  );
+  const deletionStep = (
+    <>
+      <Text color="textSecondary">
+        {`Your ${distanceText} shot will be gone for good, and won't count toward your club distances.`}
+      </Text>
+      <Column gap="sm">
+        <Button label="Delete shot" variant="danger" onPress={deletion.run} />
+        <Button label="Cancel" variant="secondary" onPress={closeSheet} />
+      </Column>
+    </>
+  );
 
   return (
     <>
@@ -62,7 +80,7 @@ export function ShotRow({ shot, isDateShown = false }) {
             )}
           </Column>
         }
-        onPress={() => setIsEditing(true)}
+        onPress={() => setSheetStep('club')}
       >
         {isUnsynced && (
           <Row style={{ marginTop: SPACING.xs }}>
@@ -70,17 +88,12 @@ export function ShotRow({ shot, isDateShown = false }) {
           </Row>
         )}
       </ListRow>
-      {isEditing && (
-        <Sheet title={`${distanceText} shot`} onClose={() => setIsEditing(false)}>
-          <Field label="Club" hint="Only shots with a club count toward your club distances.">
-            <ClubPicker clubId={shot.clubId} onChange={retagging.run} />
-          </Field>
-          <Button
-            label="Delete shot"
-            icon="trash-outline"
-            variant="dangerLink"
-            onPress={deletion.run}
-          />
+      {sheetStep && (
+        <Sheet
+          title={sheetStep === 'club' ? `${distanceText} shot` : 'Delete this shot?'}
+          onClose={closeSheet}
+        >
+          {sheetStep === 'club' ? clubStep : deletionStep}
         </Sheet>
       )}
     </>
