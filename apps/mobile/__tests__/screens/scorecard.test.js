@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { ROUND_SETUP } from '../support/fixtures.js';
 import { chooseOption, pressButton, renderApp } from '../support/renderApp.js';
 import { createTestDevice } from '../support/testDevice.js';
@@ -76,6 +77,19 @@ describe('Scorecard', () => {
 
     expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: '5 strokes' })).not.toBeSelected();
+  });
+
+  test('announces a score that was not saved to a screen reader', async () => {
+    const device = await openScorecard();
+    device.storage.isFull = true;
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('5 strokes');
+
+    await screen.findByText(/^Not saved/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^Not saved/),
+    );
   });
 
   test('offers to abandon a round that has unscored holes', async () => {

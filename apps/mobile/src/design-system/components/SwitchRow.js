@@ -17,11 +17,13 @@ function getSwitchColors({ primary, inputBorder }, isOn) {
 /** A list row with a switch. A touch anywhere on the row toggles it. */
 export function SwitchRow({ title, isOn, isDisabled = false, onChange, ...props }) {
   const { colors } = useTheme();
+  // `Switch` ignores `aria-label`, and on iOS aligns itself to the top of a row.
   const control = (
     <Switch
-      aria-label={title}
+      accessibilityLabel={title}
       value={isOn}
       disabled={isDisabled}
+      style={{ alignSelf: 'center' }}
       onValueChange={onChange}
       {...getSwitchColors(colors, isOn)}
     />
