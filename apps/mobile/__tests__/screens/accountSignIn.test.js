@@ -42,6 +42,15 @@ async function submitReset() {
 }
 
 describe('Registration', () => {
+  test('keeps the keyboard open until the last field', async () => {
+    await openSignIn();
+
+    await pressButton('Create account');
+
+    expect(screen.getByLabelText('Email')).toHaveProp('submitBehavior', 'submit');
+    expect(screen.getByLabelText('Password')).toHaveProp('submitBehavior', 'blurAndSubmit');
+  });
+
   test('creates the account and opens Home', async () => {
     const device = await openSignIn();
 

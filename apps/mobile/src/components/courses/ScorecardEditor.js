@@ -89,7 +89,6 @@ export function ScorecardEditor({
                 maxLength={2}
                 selectTextOnFocus
                 enterKeyHint={number < holes.length ? 'next' : 'done'}
-                submitBehavior={number < holes.length ? 'submit' : 'blurAndSubmit'}
                 style={styles.indexInput}
                 onSubmitEditing={() => inputsByHoleNumber.current[number + 1]?.focus()}
                 onChangeText={(text) =>

@@ -48,7 +48,6 @@ export function GuestSheet({ guest, recentGuests, onSave, onRemove, onClose }) {
         autoComplete="off"
         maxLength={MAX_GUEST_NAME_LENGTH}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('handicap')}
       />
       <HandicapField control={form.control} onSubmitEditing={form.submitForm} />

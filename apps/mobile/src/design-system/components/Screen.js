@@ -45,9 +45,16 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const contentInset = footer ? 0 : bottomInset;
+  const footerPadding = Math.max(bottomInset, SPACING.md);
+  // The keyboard covers the bottom safe area, so it may also cover the footer's padding for it.
+  const keyboardOffset = footer ? SPACING.md - footerPadding : 0;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}
+    >
       {isFocused && (
         <StatusBar barStyle={isDark || hasHeroHeader ? 'light-content' : 'dark-content'} />
       )}
@@ -72,11 +79,7 @@ export function Screen({
         <View style={[styles.body, { paddingBottom: contentInset }, contentStyle]}>{children}</View>
       )}
       {footer && (
-        <Row
-          gap="sm"
-          align="stretch"
-          style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}
-        >
+        <Row gap="sm" align="stretch" style={[styles.footer, { paddingBottom: footerPadding }]}>
           {footer}
         </Row>
       )}

@@ -15,6 +15,7 @@ export function TextField({
   icon,
   isLabelHidden = false,
   isPassword = false,
+  enterKeyHint,
   style,
   onBlur,
   ...props
@@ -42,10 +43,12 @@ export function TextField({
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          enterKeyHint={enterKeyHint}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.textSecondary}
           style={[styles.input, style]}
+          submitBehavior={enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           {...passwordProps}
@@ -73,6 +76,7 @@ TextField.propTypes = {
   icon: PropTypes.string,
   isLabelHidden: PropTypes.bool,
   isPassword: PropTypes.bool,
+  enterKeyHint: PropTypes.string,
   style: stylePropType,
   onBlur: PropTypes.func,
 };

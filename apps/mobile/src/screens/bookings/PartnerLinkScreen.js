@@ -58,7 +58,7 @@ export function PartnerLinkScreen() {
         autoComplete="username"
         autoCorrect={false}
         keyboardType="email-address"
-        returnKeyType="next"
+        enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
@@ -68,7 +68,7 @@ export function PartnerLinkScreen() {
         errorMessage={`Enter your ${providerName} password.`}
         autoComplete="current-password"
         isPassword
-        returnKeyType="go"
+        enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
     </Screen>
