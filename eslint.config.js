@@ -14,6 +14,11 @@ const TOOLING_FILES = [
 
 const DEV_IMPORTS = { regex: '(^|/)dev/', message: 'Production code must not import dev/.' };
 
+const UNAWAITED_PROPERTY = {
+  selector: "ExpressionStatement > CallExpression > [object.name='fc'][property.name='assert']",
+  message: 'fc.assert returns a promise. Without await, the test passes when the property fails.',
+};
+
 const UNSUPPORTED_INTL_MEMBERS = [
   'DisplayNames',
   'DurationFormat',
@@ -87,7 +92,13 @@ export default [
       'import-x/no-rename-default': 'off',
       // Node and Hermes run for...of natively, and ordered writes must await one at a time.
       'no-await-in-loop': 'off',
-      'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+      'no-restricted-syntax': [
+        'error',
+        'ForInStatement',
+        'LabeledStatement',
+        'WithStatement',
+        UNAWAITED_PROPERTY,
+      ],
     },
   },
   {

@@ -39,7 +39,7 @@ describe('photo crop', () => {
     expect(pinchPhoto(scaleChange).zoom).toBe(expected);
   });
 
-  test('leaves no gap after any gestures on any photo', () => {
+  test('leaves no gap after any gestures on any photo', async () => {
     const side = fc.integer({ min: 1, max: 16_000 });
     const length = fc.integer({ min: -2000, max: 2000 });
     const gesture = fc.record({
@@ -50,7 +50,7 @@ describe('photo crop', () => {
       scaleChange: fc.double({ min: 0, max: 10, noNaN: true }),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.record({ width: side, height: side }), fc.array(gesture), (photo, events) => {
         const crop = events.reduce(
           (current, event) =>

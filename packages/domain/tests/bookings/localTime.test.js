@@ -17,14 +17,14 @@ describe('convertToInstant', () => {
     expect(convertToInstant(date, '06:00', timeZone)).toBe(expected);
   });
 
-  test('is the inverse of getLocalDate and getLocalTime in every time zone', () => {
+  test('is the inverse of getLocalDate and getLocalTime in every time zone', async () => {
     const dates = fc
       .date({ min: new Date('2026-01-01'), max: new Date('2030-01-01'), noInvalidDate: true })
       .map((date) => date.toISOString().slice(0, 10));
     const times = fc.constantFrom('05:30', '12:00', '20:59');
     const timeZones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
 
-    fc.assert(
+    await fc.assert(
       fc.property(dates, times, timeZones, (date, time, timeZone) => {
         const instant = convertToInstant(date, time, timeZone);
 

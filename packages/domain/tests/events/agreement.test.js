@@ -41,23 +41,25 @@ describe.each(SCORING_FORMATS)('in a %s event', (scoringFormat) => {
         assertRow(row, rounds[row.participantId], rounds);
       }
     });
-    fc.assert(property, { seed: 3 });
+    return fc.assert(property, { seed: 3 });
   }
 
-  test('a row has the totals of its card', () => {
-    assertEveryRow(({ participantId, userId, displayName, rank, isTied, ...totals }, round) => {
-      expect(buildCard(round).totals).toMatchObject(totals);
-    });
+  test('a row has the totals of its card', async () => {
+    await assertEveryRow(
+      ({ participantId, userId, displayName, rank, isTied, ...totals }, round) => {
+        expect(buildCard(round).totals).toMatchObject(totals);
+      },
+    );
   });
 
-  test('a row agrees with the summary of its round', () => {
-    assertEveryRow(({ playedHoleCount, toPar }, round) => {
+  test('a row agrees with the summary of its round', async () => {
+    await assertEveryRow(({ playedHoleCount, toPar }, round) => {
       expect(summarizeRound(round)).toMatchObject({ playedHoleCount, toPar });
     });
   });
 
-  test('a rank is one more than the number of better cards', () => {
-    assertEveryRow((row, round, rounds) => {
+  test('a rank is one more than the number of better cards', async () => {
+    await assertEveryRow((row, round, rounds) => {
       const betterRounds = rounds.filter((other) => calculateScore(other) < calculateScore(round));
       expect(row.rank).toBe(betterRounds.length + 1);
     });

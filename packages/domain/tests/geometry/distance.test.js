@@ -24,13 +24,13 @@ describe('calculateDistanceM', () => {
 });
 
 describe('offsetPoint', () => {
-  test('agrees with the haversine distance within 5 cm over a hole', () => {
+  test('agrees with the haversine distance within 5 cm over a hole', async () => {
     const pointArbitrary = fc.record({
       lat: fc.integer({ min: -65, max: 65 }),
       lng: fc.integer({ min: -179, max: 179 }),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(pointArbitrary, fc.nat(359), fc.nat(600), (point, bearingDeg, distanceM) => {
         expect(calculateDistanceM(point, offsetPoint(point, bearingDeg, distanceM))).toBeCloseTo(
           distanceM,

@@ -13,6 +13,7 @@ export function buildRound({ scores = [], ...fields } = {}) {
     handicap: null,
     teeRating: null,
     allowancePercent: 100,
+    guests: [],
     scores: scores.map((score, index) => ({ ...EMPTY_SCORE, holeNumber: index + 1, ...score })),
     ...fields,
   };

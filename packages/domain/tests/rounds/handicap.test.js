@@ -79,14 +79,14 @@ describe('allocateStrokes', () => {
     expect(allocateStrokes(3, holes)).toEqual([0, 0, 0, 0, 0, 0, 1, 1, 1]);
   });
 
-  test('always sums to the playing handicap', () => {
+  test('always sums to the playing handicap', async () => {
     const holesArbitrary = fc
       .constantFrom(9, 18)
       .chain((length) =>
         fc.shuffledSubarray(buildHoles(), { minLength: length, maxLength: length }),
       );
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.integer({ min: -20, max: 80 }), holesArbitrary, (playingHandicap, holes) => {
         expect(sumBy(allocateStrokes(playingHandicap, holes), Number)).toBe(playingHandicap);
       }),
