@@ -25,12 +25,12 @@ export async function startApiServer({
   logger.info({ port }, 'API listening');
 
   /** Stops accepting connections, lets running requests finish, then disconnects from PostgreSQL. */
-  async function close() {
+  async function closeServer() {
     await drainRequests();
     await dependencies.realtime.close();
     await closeDependencies(dependencies);
     logger.info('API stopped');
   }
 
-  return { url: `http://localhost:${port}`, dependencies, close };
+  return { url: `http://localhost:${port}`, dependencies, close: closeServer };
 }

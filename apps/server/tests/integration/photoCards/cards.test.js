@@ -27,9 +27,9 @@ describe('GET /rounds/:id/photo-cards', () => {
   });
 
   test("hides another user's round", async () => {
-    const stranger = await createPlayer(server);
+    const otherPlayer = await createPlayer(server);
 
-    const response = await stranger.api.get(`/rounds/${player.roundId}/photo-cards`);
+    const response = await otherPlayer.api.get(`/rounds/${player.roundId}/photo-cards`);
 
     expect(response.status).toBe(404);
   });
@@ -43,9 +43,9 @@ describe('GET /photo-cards/:id/image', () => {
   });
 
   test("hides another user's image", async () => {
-    const stranger = await createPlayer(server);
+    const otherPlayer = await createPlayer(server);
 
-    expect((await stranger.api.get(card.imagePath)).status).toBe(404);
+    expect((await otherPlayer.api.get(card.imagePath)).status).toBe(404);
   });
 
   test('requires a session', async () => {
@@ -91,9 +91,9 @@ describe('DELETE /photo-cards/:id', () => {
   });
 
   test("keeps another user's card", async () => {
-    const stranger = await createPlayer(server);
+    const otherPlayer = await createPlayer(server);
 
-    await stranger.api.delete(`/photo-cards/${card.id}`).expect(404);
+    await otherPlayer.api.delete(`/photo-cards/${card.id}`).expect(404);
 
     expect(await listCards(player)).toEqual([card]);
   });

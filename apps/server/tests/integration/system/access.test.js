@@ -61,7 +61,7 @@ describe('for another user', () => {
   );
 
   test.each(listRoutes('owner', 'member', 'organizer'))('$name is 404', (route) =>
-    expectRefusal(route, TOKENS.stranger, 404),
+    expectRefusal(route, TOKENS.nonmember, 404),
   );
 
   test.each(listRoutes('owner'))('$name is 404 although they share an event', (route) =>
@@ -69,7 +69,7 @@ describe('for another user', () => {
   );
 
   test.each(selfRoutes.reads)("$name returns none of the owner's data", async (route) => {
-    expect(await sendRequest(server, route, { token: TOKENS.stranger })).toMatchObject({
+    expect(await sendRequest(server, route, { token: TOKENS.nonmember })).toMatchObject({
       status: 200,
       text: expect.not.stringContaining('owner'),
     });
@@ -78,7 +78,7 @@ describe('for another user', () => {
   test.each(selfRoutes.writes)("$name changes none of the owner's data", async (route) => {
     const isOwnerRow = (row) => row.includes('owner');
 
-    await sendRequest(server, route, { token: TOKENS.stranger });
+    await sendRequest(server, route, { token: TOKENS.nonmember });
 
     const storedRows = await listStoredRows(server);
     expect(storedRows.filter(isOwnerRow)).toEqual(server.fixtureRows.filter(isOwnerRow));
@@ -109,7 +109,7 @@ describe.each(SOCKET_EVENTS)('the socket event $name', ({ name, body }) => {
   });
 
   test('is refused for a non-member', async () => {
-    const socket = await connectSocket(server, { token: TOKENS.stranger });
+    const socket = await connectSocket(server, { token: TOKENS.nonmember });
 
     expect((await socket.emitWithAck(name, body)).error.code).toBe('EVENT_NOT_FOUND');
   });

@@ -112,7 +112,7 @@ async function resetFixtures(server) {
 
 /**
  * Runs a test server on which each test starts with the records that `ROUTES` refers to: the user
- * "owner" has one of each kind, and organizes an event that "stranger" is not a member of.
+ * "owner" has one of each kind, and organizes an event that "nonmember" is not a member of.
  */
 export function setUpFixtureServer() {
   const server = setUpTestServer(EXTERNAL_SERVICES);

@@ -16,7 +16,7 @@ export const TOKENS = {
   owner: generateToken(),
   player: generateToken(),
   gallery: generateToken(),
-  stranger: generateToken(),
+  nonmember: generateToken(),
 };
 
 export const SECRETS = {
