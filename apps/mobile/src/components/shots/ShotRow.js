@@ -4,13 +4,13 @@ import { useSession } from '../../context/AuthContext.js';
 import {
   Badge,
   Button,
+  ChoiceList,
   Column,
   Field,
   ListRow,
   Row,
   Sheet,
   SPACING,
-  Text,
 } from '../../design-system/index.js';
 import { useClubsById } from '../../hooks/shots/useClubs.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -56,15 +56,14 @@ export function ShotRow({ shot, isDateShown = false }) {
     </>
   );
   const deletionStep = (
-    <>
-      <Text color="textSecondary">
-        {`Your ${distanceText} shot will be gone for good, and won't count toward your club distances.`}
-      </Text>
-      <Column gap="sm">
-        <Button label="Delete shot" variant="danger" onPress={deletion.run} />
-        <Button label="Cancel" variant="secondary" onPress={closeSheet} />
-      </Column>
-    </>
+    <ChoiceList
+      message={`Your ${distanceText} shot will be gone for good, and won't count toward your club distances.`}
+      choices={[
+        { label: 'Delete shot', value: true, variant: 'danger' },
+        { label: 'Cancel', value: false },
+      ]}
+      onChoose={(isConfirmed) => (isConfirmed ? deletion.run() : closeSheet())}
+    />
   );
 
   return (

@@ -68,24 +68,37 @@ Sheet.propTypes = {
   children: PropTypes.node.isRequired,
 };
 
-/** A question with a button for each of `choices`, `{ value, label, variant? }`. Dismissal chooses null. */
-export function ChoiceSheet({ title, message, choices, onChoose }) {
+/** A sheet's `message`, and a button for each of `choices`, `{ value, label, variant? }`. */
+export function ChoiceList({ message, choices, onChoose }) {
   return (
-    <Sheet title={title} onClose={() => onChoose(null)}>
+    <>
       {Boolean(message) && <Text color="textSecondary">{message}</Text>}
       <Column gap="sm">
         {choices.map(({ value, label, variant = 'secondary' }) => (
           <Button key={label} label={label} variant={variant} onPress={() => onChoose(value)} />
         ))}
       </Column>
+    </>
+  );
+}
+
+ChoiceList.propTypes = {
+  message: PropTypes.string,
+  choices: optionsPropType.isRequired,
+  onChoose: PropTypes.func.isRequired,
+};
+
+/** A question that takes the props of `ChoiceList`. Dismissal chooses null. */
+export function ChoiceSheet({ title, onChoose, ...props }) {
+  return (
+    <Sheet title={title} onClose={() => onChoose(null)}>
+      <ChoiceList onChoose={onChoose} {...props} />
     </Sheet>
   );
 }
 
 ChoiceSheet.propTypes = {
   title: PropTypes.string.isRequired,
-  message: PropTypes.string,
-  choices: optionsPropType.isRequired,
   onChoose: PropTypes.func.isRequired,
 };
 
