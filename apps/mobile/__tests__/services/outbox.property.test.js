@@ -79,7 +79,7 @@ async function runScenario(steps, outcomes) {
 
   remainingOutcomes.length = 0;
   session = await restartSession(device, session);
-  await session.outbox.flush();
+  await session.outbox.flushEntries();
   await runDelayedDeliveries();
   return device.serverRounds.get(ROUND_SETUP.id).scores;
 }

@@ -121,7 +121,7 @@ describe('outbox failures', () => {
     await saveStrokes(session, 1, 4);
 
     device.api.transport = transport;
-    await (await restartSession(device, session)).outbox.flush();
+    await (await restartSession(device, session)).outbox.flushEntries();
 
     expect(device.serverRounds.get(ROUND_SETUP.id).scores).toMatchObject([{ strokes: 4 }]);
   });

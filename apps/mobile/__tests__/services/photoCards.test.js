@@ -15,7 +15,7 @@ let session;
 
 const getCards = () => session.photoCards.store.getState().cards;
 const createCard = () => session.photoCards.createCard(NEW_CARD);
-const flushCards = () => session.photoCards.outbox.flush();
+const flushCards = () => session.photoCards.outbox.flushEntries();
 
 async function createUploadedCard() {
   const card = await createCard();
@@ -33,7 +33,7 @@ async function openRoundSession({ isOnline }) {
   device.setOnline(isOnline);
   session = await openTestSession(device);
   await session.roundStore.startRound(COURSE, ROUND_SETUP);
-  await session.outbox.flush();
+  await session.outbox.flushEntries();
 }
 
 describe('a card of a round that was played offline', () => {
@@ -82,7 +82,7 @@ describe('a card of a round that was played offline', () => {
     await session.photoCards.deleteCard(await createCard());
 
     device.setOnline(true);
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
     await flushCards();
 
     expect(device.api.listRequests('PUT /photo-cards/:id')).toEqual([]);

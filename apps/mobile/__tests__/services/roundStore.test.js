@@ -39,7 +39,7 @@ describe('round storage', () => {
     device.storage.writtenKeys.length = 0;
 
     await saveStrokes(session, 1, 4);
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
 
     expect(device.storage.writtenKeys.filter((key) => key.includes('round'))).toEqual([
       'round:round-1',

@@ -17,7 +17,7 @@ function getStoredTexts() {
 
 async function reconcileWithServer(session) {
   await session.roundSync.reconcileRounds(await session.api.get('/rounds'));
-  await session.outbox.flush();
+  await session.outbox.flushEntries();
 }
 
 describe('reconciling with the server', () => {
@@ -76,7 +76,7 @@ describe('reconciling with the server', () => {
 
       device.setOnline(true);
       const session = await openTestSession(device);
-      await session.outbox.flush();
+      await session.outbox.flushEntries();
       await reconcileWithServer(session);
 
       expect(device.serverRounds.get(roundId).scores).toMatchObject([
@@ -102,7 +102,7 @@ describe('after the server is restored from a backup', () => {
   });
 
   async function restoreBackup(rounds) {
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
     device.serverRounds.clear();
     rounds.forEach((round) => device.serverRounds.set(round.id, round));
   }
@@ -164,7 +164,7 @@ describe('after the server is restored from a backup', () => {
     await restoreBackup([]);
 
     await saveStrokes(session, 2, 5);
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
 
     expect(device.serverRounds.get(roundId).scores).toHaveLength(2);
   });
@@ -181,11 +181,11 @@ describe('a round on a course that the server has lost', () => {
     );
     const { courseStore, outbox, roundStore } = await openTestSession(device);
     await courseStore.addCourse({ id: 'meadow', name: 'Meadow', holes: COURSE.holes });
-    await outbox.flush();
+    await outbox.flushEntries();
     serverCourseIds.clear();
 
     await roundStore.startRound(await courseStore.loadCourse('meadow'), ROUND_SETUP);
-    await outbox.flush();
+    await outbox.flushEntries();
 
     expect(outbox.store.getState().entries).toEqual([]);
   });

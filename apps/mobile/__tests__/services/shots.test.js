@@ -21,7 +21,7 @@ function addShot(fields) {
 
 async function addSyncedShot(fields) {
   await addShot(fields);
-  await session.outbox.flush();
+  await session.outbox.flushEntries();
 }
 
 function getLocalShot() {
@@ -30,12 +30,12 @@ function getLocalShot() {
 
 async function syncShots(options) {
   await session.shots.shotStore.downloadShots(options);
-  await session.outbox.flush();
+  await session.outbox.flushEntries();
 }
 
 function reconnectDevice() {
   device.setOnline(true);
-  return session.outbox.flush();
+  return session.outbox.flushEntries();
 }
 
 /** Downloads the shots, running `action` after the server has answered and before the app knows. */
@@ -44,7 +44,7 @@ function downloadAround(action) {
     const response = await deliverRequest();
     if (request.line === 'GET /shots') {
       await action();
-      await session.outbox.flush();
+      await session.outbox.flushEntries();
     }
     return response;
   };
@@ -197,7 +197,7 @@ describe('after the server is restored from a backup', () => {
     await addSyncedShot({ clubId: '7i' });
     const backupShot = device.serverShots.get(SHOT_ID);
     await session.shots.shotStore.retagShot(SHOT_ID, '8i');
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
     device.serverShots.set(SHOT_ID, backupShot);
 
     await syncShots();
@@ -207,11 +207,11 @@ describe('after the server is restored from a backup', () => {
 
   test('uploads a lost club', async () => {
     await session.shots.clubStore.saveClub('lob', { label: 'LW', type: 'wedge' });
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
     device.serverClubs.delete('lob');
 
     await session.shots.clubStore.downloadClubs();
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
 
     expect(device.serverClubs.get('lob').label).toBe('LW');
   });

@@ -40,6 +40,6 @@ export async function storeRound(device, { strokesByHole = [], status, ...fields
   if (status) {
     await session.roundStore.endRound(setup.id, status);
   }
-  await session.outbox.flush();
+  await session.outbox.flushEntries();
   await session.closeSession('appClosed');
 }

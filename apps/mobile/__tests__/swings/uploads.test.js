@@ -13,7 +13,7 @@ import {
 async function submitClip(device) {
   const session = await openTestSession(device);
   const id = await session.swings.createSwing(CLIP);
-  await session.swings.outbox.flush();
+  await session.swings.outbox.flushEntries();
   const { files } = device.platformAdapters;
   return { session, id, files, storedPath: files.storeFile.mock.calls[0][1] };
 }
@@ -69,7 +69,7 @@ describe('swing uploads', () => {
     const [{ createdAt }] = getLocalSwings(session);
 
     device.setOnline(true);
-    await session.swings.outbox.flush();
+    await session.swings.outbox.flushEntries();
 
     expect(device.serverSwings.get(id).createdAt).toBe(createdAt);
   });
@@ -95,7 +95,7 @@ describe('swing uploads', () => {
     await session.swings.createSwing(CLIP);
 
     await saveStrokes(session, 1, 5);
-    await session.outbox.flush();
+    await session.outbox.flushEntries();
 
     expect(device.serverRounds.get(ROUND_SETUP.id).scores).toMatchObject([{ strokes: 5 }]);
     response.resolve({});
@@ -120,7 +120,7 @@ describe('swing uploads', () => {
 
     await session.swings.deleteSwing(id);
     device.setOnline(true);
-    await session.swings.outbox.flush();
+    await session.swings.outbox.flushEntries();
 
     expect(device.api.listRequests('POST /swings')).toEqual([]);
   });

@@ -77,7 +77,7 @@ export async function openSession(options) {
   const features = { events, shots, swings, photoCards, watch };
 
   function syncWithServer() {
-    core.outbox.flush();
+    core.outbox.flushEntries();
     // Offline, the stored profile stays in use.
     core.profileStore.refreshProfile().catch(() => {});
   }

@@ -44,7 +44,7 @@ export function HomeScreen() {
   const isFirstRound = hasEmptyHistory && !activeRound;
 
   const handleRefresh = () => {
-    outbox.flush();
+    outbox.flushEntries();
     return queryClient.refetchQueries({ type: 'active' });
   };
 

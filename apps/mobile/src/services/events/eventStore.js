@@ -42,7 +42,7 @@ export function createEventStore({ api, courseStore, outbox, queryClient, roundS
 
   async function createEvent(input) {
     // A course or scorecard that was added for this event must reach the server first.
-    await outbox.flush();
+    await outbox.flushEntries();
     if (outbox.hasGroupEntries(input.courseId)) {
       throw new AppError('NETWORK_ERROR', `Course ${input.courseId} is not synced`);
     }
@@ -60,7 +60,7 @@ export function createEventStore({ api, courseStore, outbox, queryClient, roundS
 
   /** Uploads the user's round in `event`, and throws if any of it is still only on this phone. */
   async function syncOwnRound(event) {
-    await outbox.flush();
+    await outbox.flushEntries();
     const round = selectEventRound(roundStore.store.getState(), event);
     if (round && outbox.hasGroupEntries(round.id)) {
       throw new AppError('ROUND_NOT_SYNCED', `Round ${round.id} has queued writes`);

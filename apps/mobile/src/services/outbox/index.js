@@ -97,20 +97,20 @@ export async function openOutbox({ name, recordStore, sendRequest }) {
   }
 
   /** Sends the queued entries. One flush runs at a time; a call during one repeats it. */
-  async function flush() {
+  async function flushEntries() {
     isFlushRequested = true;
     runningFlush ??= runRequestedFlushes();
     await runningFlush;
 
     clearTimeout(retryTimer);
     if (failedFlushCount > 0 && !isStopped) {
-      retryTimer = setTimeout(flush, calculateRetryDelayMs(failedFlushCount));
+      retryTimer = setTimeout(flushEntries, calculateRetryDelayMs(failedFlushCount));
     }
   }
 
   return {
     store: queue.store,
-    flush,
+    flushEntries,
     dismissNotice: queue.removeNotice,
 
     /**
@@ -127,12 +127,12 @@ export async function openOutbox({ name, recordStore, sendRequest }) {
      */
     async enqueue(changes) {
       await queue.addEntries(changes);
-      flush();
+      flushEntries();
     },
 
     async retryRejectedEntries(isSelected = () => true) {
       await queue.clearRejections(isSelected);
-      await flush();
+      await flushEntries();
     },
 
     hasGroupEntries(groupId) {

@@ -28,10 +28,10 @@ export async function openCardOutbox(core) {
       storedPath ? sendUpload(request, storedPath) : core.api.request(request),
   });
 
-  core.deviceState.subscribeToResume(outbox.flush);
+  core.deviceState.subscribeToResume(outbox.flushEntries);
   core.outbox.store.subscribe((state, previous) => {
     if (listUncreatedIds(state).length < listUncreatedIds(previous).length) {
-      outbox.flush();
+      outbox.flushEntries();
     }
   });
   return outbox;

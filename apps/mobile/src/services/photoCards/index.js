@@ -49,7 +49,7 @@ export async function openPhotoCardServices(core) {
     }
   });
   await removeCardsOfDeletedRounds();
-  outbox.flush();
+  outbox.flushEntries();
 
   return {
     ...createCardImages(core),

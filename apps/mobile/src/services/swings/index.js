@@ -49,7 +49,7 @@ export async function openSwingServices(core) {
   outbox.registerOperation('deleteSwing', {
     onAcknowledged: (entry) => cache.removeSwing(entry.key),
   });
-  outbox.flush();
+  outbox.flushEntries();
 
   return {
     outbox,

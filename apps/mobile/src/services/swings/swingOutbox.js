@@ -43,7 +43,7 @@ export async function openSwingOutbox(core) {
         .map(({ file }) => core.platformAdapters.files.deletePath(file.storedPath)),
     );
   });
-  core.deviceState.subscribeToResume(outbox.flush);
+  core.deviceState.subscribeToResume(outbox.flushEntries);
 
   return {
     ...outbox,
